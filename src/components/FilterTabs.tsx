@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useLayout } from '../theme/use-layout';
+import { createThemedStyles } from '../theme/use-theme';
+import { getSegmentLabel } from './SegmentedControl';
+import type { SegmentedControlProps } from './SegmentedControl';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function FilterTabs<Value extends string>({
+  segments,
+  value,
+  onChange,
+}: Omit<SegmentedControlProps<Value>, 'style'>): ReactElement {
+  const styles = useStyles();
+  const { size, gutter } = useLayout();
+  const isCompact = size === 'compact';
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[
+          isCompact ? styles.compactTabs : styles.wideTabs,
+          { paddingHorizontal: gutter },
+        ]}
+      >
+        {segments.map((segment) => {
+          const isSelected = segment.value === value;
+          return (
+            <Touchable
+              key={segment.value}
+              role="tab"
+              label={getSegmentLabel(segment)}
+              aria-selected={isSelected}
+              onPress={() => {
+                onChange(segment.value);
+              }}
+              style={[styles.tab, isSelected && styles.selected]}
+            >
+              <Text
+                variant={isCompact ? 'detail' : 'body'}
+                font={isSelected ? 'semiBold' : 'medium'}
+                color={isSelected ? 'text' : 'textSecondary'}
+              >
+                {segment.label}
+              </Text>
+              <Text variant="signalSmall" color={isSelected ? 'accent' : 'textTertiary'}>
+                {segment.count}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+  compactTabs: { flexGrow: 1, justifyContent: 'space-between', gap: 12 },
+  wideTabs: { gap: 32 },
+  tab: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: colors.accent },
+}));

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { createThemedStyles } from '../theme/use-theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  count?: number;
+}
+
+export interface SegmentedControlProps<Value> {
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function getSegmentLabel({ label, count }: Segment<unknown>): string {
+  return count === undefined ? label : `${label}, ${count}`;
+}
+
+export function SegmentedControl<Value extends string>({
+  segments,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.control, style]}>
+      {segments.map((segment) => {
+        const isSelected = segment.value === value;
+        return (
+          <Touchable
+            key={segment.value}
+            role="tab"
+            label={getSegmentLabel(segment)}
+            aria-selected={isSelected}
+            onPress={() => {
+              onChange(segment.value);
+            }}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="detail"
+                font={isSelected ? 'semiBold' : 'medium'}
+                color={isSelected ? 'text' : 'textSecondary'}
+                style={styles.label}
+              >
+                {segment.label}
+              </Text>
+              {segment.count !== undefined && (
+                <Text variant="signalSmall" color="textTertiary">
+                  {segment.count}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  control: { flexDirection: 'row', borderRadius: 8, backgroundColor: colors.surfaceVariant },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: 44, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+    paddingHorizontal: 9,
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: colors.track, backgroundColor: colors.surfaceElevated },
+  label: { textAlign: 'center' },
+}));

@@ -1,0 +1,14 @@
+/** Returns the stored form of user text: well-formed Unicode, NFC, no surrounding whitespace. */
+export function normalizeText(text: string): string {
+  return text.toWellFormed().normalize('NFC').trim();
+}
+
+/** Orders by UTF-16 code units, as RFC 8785 does. ISO times sort chronologically under it. */
+export function compareCodeUnits(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}
+
+/** Returns "1 point" or "2 points". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,88 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { createContext, use, useCallback, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import type { ButtonVariant } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+
+interface DialogRequest<Choice> {
+  title: string;
+  message?: string;
+  content?: ReactNode;
+  /** Top to bottom. The variant defaults to 'secondary'. */
+  buttons: { label: string; choice: Choice | null; variant?: ButtonVariant; icon?: LucideIcon }[];
+}
+
+/** Resolves to the pressed button's `choice`, or to null when the dialog is dismissed. */
+type ShowDialog = <const Choice>(request: DialogRequest<Choice>) => Promise<Choice | null>;
+
+export const CANCEL_BUTTON = { label: 'Cancel', choice: null } as const;
+export const OK_BUTTON = { label: 'OK', choice: null } as const;
+
+const DialogContext = createContext<ShowDialog | null>(null);
+
+export function useShowDialog(): ShowDialog {
+  const showDialog = use(DialogContext);
+  if (!showDialog) throw new Error('useShowDialog was called outside DialogHost');
+  return showDialog;
+}
+
+/** Wraps each screen. Dialogs requested while one is open are shown in turn. */
+export function DialogHost({ children }: { children: ReactNode }): ReactElement {
+  const [dialogs, setDialogs] = useState<ReactElement[]>([]);
+
+  const showDialog = useCallback(<Choice,>(request: DialogRequest<Choice>) => {
+    Keyboard.dismiss();
+    return new Promise<Choice | null>((resolve) => {
+      const dialog = <ChoiceDialog request={request} onChoose={closeDialog} />;
+      setDialogs((queued) => [...queued, dialog]);
+
+      function closeDialog(choice: Choice | null): void {
+        setDialogs((queued) => queued.filter((other) => other !== dialog));
+        resolve(choice);
+      }
+    });
+  }, []);
+
+  return (
+    <DialogContext value={showDialog}>
+      <View aria-hidden={dialogs.length > 0} style={styles.screen}>
+        {children}
+      </View>
+      {dialogs[0]}
+    </DialogContext>
+  );
+}
+
+interface ChoiceDialogProps<Choice> {
+  request: DialogRequest<Choice>;
+  onChoose: (choice: Choice | null) => void;
+}
+
+function ChoiceDialog<Choice>({ request, onChoose }: ChoiceDialogProps<Choice>): ReactElement {
+  return (
+    <Dialog
+      title={request.title}
+      message={request.message}
+      onDismiss={() => {
+        onChoose(null);
+      }}
+      buttons={request.buttons.map(({ label, choice, variant = 'secondary', icon }) => (
+        <Button
+          key={label}
+          label={label}
+          variant={variant}
+          icon={icon}
+          onPress={() => {
+            onChoose(choice);
+          }}
+        />
+      ))}
+    >
+      {request.content}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

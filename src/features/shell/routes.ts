@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+// eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- React Navigation needs an implicit index signature, which an interface lacks.
+export type Routes = {
+  BoardList: undefined;
+  /** Without `boardId` it creates a board. */
+  BoardEditor: { boardId?: string };
+  SessionList: { boardId: string };
+  PointEditor: { boardId: string; opensNewPoint?: boolean };
+  PointImport: { boardId: string };
+  Capture: { sessionId: string };
+  SessionDetailsEditor: { sessionId: string };
+  SessionDetail: { sessionId: string };
+  SessionReadings: { sessionId: string };
+  SessionMap: { sessionId: string; pointId?: string };
+  Compare: { sessionId: string };
+  Backup: undefined;
+  Pro: undefined;
+  About: undefined;
+  Licenses: undefined;
+};
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation<NativeStackNavigationProp<Routes>>();
+}

@@ -1,0 +1,17 @@
+import type { CreateSha256 } from '../domain/checksum';
+import type { DecimalSeparator } from '../domain/quantity';
+import type { FileService } from './file-service';
+import type { SqlConnection } from './sql-connection';
+
+/** Everything that the app needs from the device. Each entry point supplies its own. */
+export interface Services {
+  openSqlConnection: () => Promise<SqlConnection>;
+  createSha256: CreateSha256;
+  /** Returns a lower-case UUID. */
+  createId: () => string;
+  getCurrentTime: () => Date;
+  decimalSeparator: DecimalSeparator;
+  files: FileService;
+  setKeepAwake: (isEnabled: boolean) => void;
+  copyText: (text: string) => void;
+}

@@ -1,0 +1,43 @@
+import { isSealed } from '../domain/checksum';
+import { sortPoints } from '../domain/designators';
+import type { SessionListItem } from '../domain/session-summary';
+import { compareCodeUnits } from '../domain/text';
+import type { Board, TestPoint } from '../domain/types';
+import type { Database } from './database';
+import { readDocument, readDocuments } from './documents';
+import { readSessionContent } from './session-content';
+
+export function readBoard(database: Database, boardId: string): Promise<Board | null> {
+  return readDocument(database, 'boards', boardId);
+}
+
+/** Returns active and archived points, in measuring order. */
+export async function readPoints(database: Database, boardId: string): Promise<TestPoint[]> {
+  return sortPoints(await readDocuments(database, 'testPoints', { boardId }));
+}
+
+export async function readActivePoints(database: Database, boardId: string): Promise<TestPoint[]> {
+  return sortPoints(await readDocuments(database, 'testPoints', { boardId, archived: false }));
+}
+
+/** Returns the board's session headers, newest start first. */
+export async function readSessions(
+  database: Database,
+  boardId: string,
+): Promise<SessionListItem[]> {
+  const sessions = await readDocuments(database, 'sessions', { boardId });
+  return sessions.sort((left, right) => compareCodeUnits(right.startedAt, left.startedAt));
+}
+
+/** A point is locked while the snapshot of a sealed session holds its id. */
+export async function readLockedPointIds(
+  database: Database,
+  boardId: string,
+): Promise<Set<string>> {
+  const lockedIds = new Set<string>();
+  for (const { id } of (await readSessions(database, boardId)).filter(isSealed)) {
+    const content = await readSessionContent(database, id);
+    for (const point of content?.session.pointSnapshot ?? []) lockedIds.add(point.id);
+  }
+  return lockedIds;
+}

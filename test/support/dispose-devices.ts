@@ -1,0 +1,3 @@
+import { disposeDevices } from './test-device';
+
+afterEach(disposeDevices);
