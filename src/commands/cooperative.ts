@@ -1,0 +1,19 @@
+const TIME_SLICE_MS = 50;
+
+/**
+ * Returns a function to await between the steps of long work. It yields to the event loop once
+ * `TIME_SLICE_MS` has passed since the last yield, so that touches and rendering can proceed.
+ *
+ * Android suspends timers while the app is in the background, and the work with them. Do not use
+ * it on a path that must finish there, such as saving a reading.
+ */
+export function createYielder(): () => Promise<void> {
+  let sliceStartTime = Date.now();
+  return async function yieldIfDue() {
+    if (Date.now() - sliceStartTime < TIME_SLICE_MS) return;
+    await new Promise<void>((resolve) => {
+      setTimeout(resolve, 0);
+    });
+    sliceStartTime = Date.now();
+  };
+}
