@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Bench Record</string>
+</resources>

@@ -1,0 +1,11 @@
+import { errorCodes, isErrorWithCode } from '@react-native-documents/picker';
+
+/** The picker rejects when the user cancels. This resolves to null instead. */
+export async function catchCancellation<Result>(request: Promise<Result>): Promise<Result | null> {
+  try {
+    return await request;
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+    throw error;
+  }
+}
