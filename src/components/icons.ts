@@ -38,6 +38,7 @@ export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as MapIcon } from 'lucide-react-native/icons/map';
 export { default as Maximize2Icon } from 'lucide-react-native/icons/maximize-2';
 export { default as MessageSquareTextIcon } from 'lucide-react-native/icons/message-square-text';
+export { default as Minimize2Icon } from 'lucide-react-native/icons/minimize-2';
 export { default as MoveIcon } from 'lucide-react-native/icons/move';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
 export { default as PlayIcon } from 'lucide-react-native/icons/play';

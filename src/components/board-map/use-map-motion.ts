@@ -1,0 +1,61 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { FIT_VIEWPORT, revealPosition } from './map-geometry';
+import type { MapFrame, Position, Viewport } from './map-geometry';
+
+/** The state that changes per frame. It lives on the UI thread, so it causes no React render. */
+export interface MapMotion {
+  viewport: SharedValue<Viewport>;
+  ringPosition: SharedValue<Position>;
+  /** Overrides the selected dot's position from the start of a drag until the dot is updated. */
+  dragPosition: SharedValue<Position | null>;
+}
+
+interface MapMotionControls {
+  motion: MapMotion;
+  isZoomed: boolean;
+  resetViewport: () => void;
+}
+
+// `withTiming` is immediate under the system's Reduce Motion setting.
+const TIMING = { duration: 180, easing: Easing.out(Easing.cubic) };
+
+/** The ring and a zoomed viewport follow `selected`. */
+export function useMapMotion(frame: MapFrame, selected: Position | null): MapMotionControls {
+  const x = selected?.x;
+  const y = selected?.y;
+  const viewport = useSharedValue(FIT_VIEWPORT);
+  const ringPosition = useSharedValue({ x: x ?? 0, y: y ?? 0 });
+  const dragPosition = useSharedValue<Position | null>(null);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const isRingShown = useRef(false);
+
+  useAnimatedReaction(
+    () => viewport.get().zoom > 1,
+    (isNowZoomed, wasZoomed) => {
+      if (isNowZoomed !== (wasZoomed ?? false)) scheduleOnRN(setIsZoomed, isNowZoomed);
+    },
+  );
+
+  useEffect(() => {
+    const position = x === undefined || y === undefined ? null : { x, y };
+    dragPosition.set(null);
+    if (position) ringPosition.set(isRingShown.current ? withTiming(position, TIMING) : position);
+    isRingShown.current = position !== null;
+    const revealed = position && revealPosition(frame, viewport.get(), position);
+    if (revealed) viewport.set(withTiming({ ...revealed }, TIMING));
+  }, [x, y, frame, viewport, ringPosition, dragPosition]);
+
+  const motion = useMemo(
+    () => ({ viewport, ringPosition, dragPosition }),
+    [viewport, ringPosition, dragPosition],
+  );
+
+  function resetViewport(): void {
+    viewport.set(withTiming({ ...FIT_VIEWPORT }, TIMING));
+  }
+
+  return { motion, isZoomed, resetViewport };
+}
