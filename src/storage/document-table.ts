@@ -8,6 +8,12 @@ const ID_CONDITION = 'id IN (SELECT value FROM json_each(?))';
 /** Required values of top-level document fields. */
 export type FieldValues = Record<string, string | boolean>;
 
+/** Selects the `limit` documents with the greatest `field`, greatest first. */
+export interface TopRows {
+  field: string;
+  limit: number;
+}
+
 /** The fields of a stored document that RxDB compares to detect a write conflict. */
 export type StoredRevision = Pick<RxDocumentData<object>, '_rev' | '_deleted' | '_meta'>;
 
@@ -52,8 +58,9 @@ export class DocumentTable<Doc> {
   }
 
   /** Excludes deleted documents, as `selectMatchingIds` and `countMatching` do. */
-  selectMatching(values: FieldValues): Promise<RxDocumentData<Doc>[]> {
-    return this.selectDocuments(formatFilter(values), getFilterParameters(values));
+  selectMatching(values: FieldValues, top?: TopRows): Promise<RxDocumentData<Doc>[]> {
+    const order = top ? `ORDER BY ${formatField(top.field)} DESC LIMIT ${top.limit}` : '';
+    return this.selectDocuments(`${formatFilter(values)} ${order}`, getFilterParameters(values));
   }
 
   async selectMatchingIds(values: FieldValues): Promise<string[]> {

@@ -1,6 +1,6 @@
 import type { RxDocumentData } from 'rxdb/plugins/core';
 import type { Database } from './database';
-import type { FieldValues } from './document-table';
+import type { FieldValues, TopRows } from './document-table';
 import type { CollectionName, Documents } from './schemas';
 
 // Every read goes to SQLite. RxDB's query cache would hide an edit of the database file from
@@ -15,13 +15,14 @@ export async function readDocument<Name extends CollectionName>(
   return stored && !stored._deleted ? removeMetadata(stored) : null;
 }
 
-/** Returns the documents whose fields equal `values`, in no particular order. */
+/** Returns the documents whose fields equal `values`, unordered unless `top` is given. */
 export async function readDocuments<Name extends CollectionName>(
   database: Database,
   name: Name,
   values: FieldValues = {},
+  top?: TopRows,
 ): Promise<Documents[Name][]> {
-  return (await database.getTable(name).selectMatching(values)).map(removeMetadata);
+  return (await database.getTable(name).selectMatching(values, top)).map(removeMetadata);
 }
 
 function removeMetadata<Doc>(stored: RxDocumentData<Doc>): Doc {

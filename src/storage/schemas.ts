@@ -93,9 +93,16 @@ export const SCHEMAS: { [Name in CollectionName]: RxJsonSchema<Documents[Name]> 
       completedAt: NULLABLE_STRING,
       adoptedAt: NULLABLE_STRING,
       checksum: NULLABLE_STRING,
-      summary: OBJECT,
+      summary: {
+        type: 'object',
+        properties: { editedAt: { type: 'string', maxLength: 24 } },
+        required: ['editedAt'],
+      },
     },
-    [['boardId'], ['state']],
+    [
+      ['boardId', 'summary.editedAt'],
+      ['state', 'summary.editedAt'],
+    ],
   ),
   snapshots: createSchema<Documents['snapshots']>(0, {
     id: ID,

@@ -12,14 +12,16 @@ export type Routes = {
   SessionList: { boardId: string };
   PointEditor: { boardId: string; opensNewPoint?: boolean };
   PointImport: { boardId: string };
-  Capture: { sessionId: string };
+  /** Without `pointId` it opens at the first unmeasured point. */
+  Capture: { sessionId: string; pointId?: string };
   SessionDetailsEditor: { sessionId: string };
   SessionDetail: { sessionId: string };
   SessionReadings: { sessionId: string };
   SessionMap: { sessionId: string; pointId?: string };
   Compare: { sessionId: string };
   Backup: undefined;
-  Pro: undefined;
+  /** `closesOnUnlock`: a blocked action is waiting for the screen to close. */
+  Pro: { closesOnUnlock: boolean } | undefined;
   About: undefined;
   Licenses: undefined;
 };

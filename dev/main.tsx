@@ -1,0 +1,13 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import { createRoot } from 'react-dom/client';
+import { createBrowserServices } from './browser-services';
+
+// Skia reads the CanvasKit global when it is imported, so the app is imported afterwards.
+await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
+const { App } = await import('../src/App');
+
+const services = createBrowserServices();
+const rootElement = document.getElementById('root');
+if (!rootElement) throw new Error('index.html has no element with id "root"');
+createRoot(rootElement).render(<App services={services} />);

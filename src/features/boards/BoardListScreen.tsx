@@ -1,0 +1,126 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { checkBoardAllowance } from '../../commands/boards';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { DatabaseBackupIcon, InfoIcon, PlusIcon } from '../../components/icons';
+import { Screen } from '../../components/Screen';
+import { readBoardOverviews, readLatestSessions } from '../../storage/board-overviews';
+import type { BoardOverview } from '../../storage/board-overviews';
+import type { Database } from '../../storage/database';
+import { useLayout } from '../../theme/use-layout';
+import { useRequirePro } from '../pro/use-pro';
+import { useCommandContext } from '../shell/app-context';
+import { QueryScreen } from '../shell/QueryScreen';
+import { useAppNavigation } from '../shell/routes';
+import { useAction } from '../shell/use-action';
+import { useQuery } from '../shell/use-query';
+import { BoardRow, BoardTableHeader } from './BoardRow';
+import { ContinueBand, ContinuePane } from './ContinueMeasuring';
+import type { Draft } from './ContinueMeasuring';
+import { FirstRun } from './FirstRun';
+
+interface BoardListData {
+  overviews: BoardOverview[];
+  drafts: Draft[];
+}
+
+const MAX_DRAFT_COUNT = 6;
+
+export function BoardListScreen(): ReactElement {
+  return (
+    <QueryScreen title="Boards" query={useQuery(readBoardList)}>
+      {(data) => <BoardList {...data} />}
+    </QueryScreen>
+  );
+}
+
+async function readBoardList(database: Database): Promise<BoardListData> {
+  const overviews = await readBoardOverviews(database);
+  const sessions = await readLatestSessions(database, { state: 'draft' }, MAX_DRAFT_COUNT);
+  const drafts = sessions.flatMap((session) => {
+    const board = overviews.find((overview) => overview.board.id === session.boardId)?.board;
+    return board ? [{ session, board }] : [];
+  });
+  return { overviews, drafts };
+}
+
+function BoardList({ overviews, drafts }: BoardListData): ReactElement {
+  const context = useCommandContext();
+  const navigation = useAppNavigation();
+  const requirePro = useRequirePro();
+  const { runAction } = useAction();
+  const { size } = useLayout();
+  const [latestDraft, ...otherDrafts] = drafts;
+
+  function openNewBoard(): void {
+    runAction('The board editor couldn’t be opened', async () => {
+      if ((await checkBoardAllowance(context)) || (await requirePro())) {
+        navigation.navigate('BoardEditor', {});
+      }
+    });
+  }
+
+  function openBackup(): void {
+    navigation.navigate('Backup');
+  }
+
+  const newBoardProps = { label: 'New board', icon: PlusIcon, onPress: openNewBoard };
+  return (
+    <Screen
+      title="Boards"
+      actions={
+        <>
+          <IconButton label="Backup & Restore" icon={DatabaseBackupIcon} onPress={openBackup} />
+          <IconButton
+            label="About"
+            icon={InfoIcon}
+            onPress={() => {
+              navigation.navigate('About');
+            }}
+          />
+          {size === 'compact' ? (
+            <IconButton {...newBoardProps} />
+          ) : (
+            <Button {...newBoardProps} variant="secondary" />
+          )}
+        </>
+      }
+    >
+      {overviews.length === 0 ? (
+        <FirstRun onCreate={openNewBoard} onRestore={openBackup} />
+      ) : (
+        <View style={styles.panes}>
+          <View style={styles.list}>
+            <FlashList
+              data={overviews}
+              keyExtractor={({ board }) => board.id}
+              // An edited board moves to the top, and should be visible there.
+              maintainVisibleContentPosition={{ disabled: true }}
+              ListHeaderComponent={
+                <>
+                  {size !== 'expanded' && latestDraft && <ContinueBand draft={latestDraft} />}
+                  {size !== 'compact' && <BoardTableHeader boardCount={overviews.length} />}
+                </>
+              }
+              renderItem={({ item }) => <BoardRow overview={item} />}
+            />
+          </View>
+          {size === 'expanded' && latestDraft && (
+            <ContinuePane
+              key={latestDraft.session.id}
+              draft={latestDraft}
+              otherDrafts={otherDrafts}
+            />
+          )}
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  list: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { BoardThumbnail } from '../../components/board-map/BoardThumbnail';
+import { Icon } from '../../components/Icon';
+import { ChevronRightIcon } from '../../components/icons';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatCount } from '../../domain/text';
+import type { Outline } from '../../domain/types';
+import { MIN_TARGET_SIZE, useLayout } from '../../theme/use-layout';
+import { createThemedStyles } from '../../theme/use-theme';
+import { useAppNavigation } from '../shell/routes';
+import type { BoardSessions } from './board-sessions';
+import { BaselineTag } from './SessionTags';
+import { useOpenSession } from './use-open-session';
+
+export function formatOutline({ outlineWidth, outlineHeight }: Outline): string {
+  return `${outlineWidth} × ${outlineHeight} mm`;
+}
+
+/** The band above the session tabs in a one-column layout. */
+export function BoardSummary({
+  board,
+  pointCount,
+  baseline,
+  preview,
+}: BoardSessions): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const openSession = useOpenSession();
+  const { size, gutter } = useLayout();
+  const thumbnailWidth = size === 'compact' ? 124 : 260;
+  return (
+    <View style={[styles.summary, { paddingHorizontal: gutter, gap: gutter }]}>
+      <BoardThumbnail
+        outline={preview.session?.boardSnapshot ?? board}
+        dots={preview.dots}
+        width={thumbnailWidth}
+        height={thumbnailWidth * 0.62}
+      />
+      <View style={styles.fill}>
+        <Touchable
+          label={`Test points, ${pointCount}`}
+          onPress={() => {
+            navigation.navigate('PointEditor', { boardId: board.id });
+          }}
+          style={styles.link}
+        >
+          <View style={styles.fill}>
+            <Text font="semiBold">{formatCount(pointCount, 'test point')}</Text>
+            <Text variant="signalSmall" color="textTertiary" numberOfLines={2}>
+              {[board.revisionLabel, formatOutline(board)].filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+          <Icon icon={ChevronRightIcon} color="textTertiary" />
+        </Touchable>
+        {baseline && (
+          <Touchable
+            label={`Current baseline, ${baseline.session.title}${baseline.isVerified ? '' : ', integrity failed'}`}
+            onPress={() => {
+              openSession(baseline.session);
+            }}
+            style={styles.link}
+          >
+            <BaselineTag />
+            <Text
+              variant="detail"
+              color={baseline.isVerified ? 'textSecondary' : 'fail'}
+              numberOfLines={2}
+              style={styles.fill}
+            >
+              {baseline.isVerified ? baseline.session.title : 'Integrity failed'}
+            </Text>
+          </Touchable>
+        )}
+        {size === 'medium' && board.notes !== '' && (
+          <Text variant="detail" color="textSecondary" numberOfLines={3}>
+            {board.notes}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 12,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  fill: { flex: 1 },
+  link: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 8 },
+}));

@@ -1,0 +1,139 @@
+import { useCallback, useState } from 'react';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { MapIcon, ShareIcon } from '../../components/icons';
+import { Screen } from '../../components/Screen';
+import { SidePane } from '../../components/SidePane';
+import type { Database } from '../../storage/database';
+import { countProtectingReferences } from '../../storage/references';
+import { useLayout } from '../../theme/use-layout';
+import { ExportSheet } from '../export/ExportSheet';
+import { IntegrityBanner } from '../shell/IntegrityBanner';
+import { QueryScreen } from '../shell/QueryScreen';
+import { useAppNavigation } from '../shell/routes';
+import type { RouteProps } from '../shell/routes';
+import { useQuery } from '../shell/use-query';
+import { readSessionView } from './session-view';
+import type { SessionView } from './session-view';
+import { SessionActionList } from './SessionActionList';
+import { SessionOverview } from './SessionOverview';
+import { SessionReadings, useReadingRenderer } from './SessionReadings';
+
+interface SessionDetailData {
+  view: SessionView;
+  referenceCount: number;
+}
+
+/** The one-column layout lists this many failures; Readings has them all. */
+const MAX_LISTED_FAILURE_COUNT = 5;
+
+export function SessionDetailScreen({ route }: RouteProps<'SessionDetail'>): ReactElement {
+  const { sessionId } = route.params;
+  const query = useQuery(
+    useCallback((database) => readSessionDetail(database, sessionId), [sessionId]),
+  );
+  return (
+    <QueryScreen title="Session" query={query}>
+      {(data) => <SessionDetail {...data} />}
+    </QueryScreen>
+  );
+}
+
+async function readSessionDetail(
+  database: Database,
+  sessionId: string,
+): Promise<SessionDetailData | null> {
+  const view = await readSessionView(database, sessionId);
+  if (!view) return null;
+  return { view, referenceCount: await countProtectingReferences(database, view.content.session) };
+}
+
+function SessionDetail({ view, referenceCount }: SessionDetailData): ReactElement {
+  const { session, integrity } = view.content;
+  const navigation = useAppNavigation();
+  const { size, gutter } = useLayout();
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  const exportProps = {
+    label: 'Export',
+    icon: ShareIcon,
+    isDisabled: integrity === 'failed',
+    onPress: () => {
+      setIsExportOpen(true);
+    },
+  };
+  const actionList = <SessionActionList view={view} referenceCount={referenceCount} />;
+  return (
+    <>
+      <Screen
+        title="Session"
+        backTitle={session.boardSnapshot.name}
+        onBack={() => {
+          navigation.goBack();
+        }}
+        actions={
+          <>
+            <IconButton
+              label="Map"
+              icon={MapIcon}
+              onPress={() => {
+                navigation.navigate('SessionMap', { sessionId: session.id });
+              }}
+            />
+            {size === 'compact' ? (
+              <IconButton {...exportProps} />
+            ) : (
+              <Button
+                {...exportProps}
+                variant={integrity === 'verified' ? 'primary' : 'secondary'}
+              />
+            )}
+          </>
+        }
+      >
+        {integrity === 'failed' && <IntegrityBanner />}
+        {size === 'expanded' ? (
+          <View style={styles.panes}>
+            <SidePane edge="left" width={420}>
+              <SessionOverview view={view} />
+              {actionList}
+            </SidePane>
+            <SessionReadings view={view} />
+          </View>
+        ) : (
+          <ScrollView contentContainerStyle={[styles.column, { paddingHorizontal: gutter }]}>
+            <SessionOverview view={view} failures={<FailureRows view={view} />} />
+            {actionList}
+          </ScrollView>
+        )}
+      </Screen>
+      {isExportOpen && (
+        <ExportSheet
+          content={view.content}
+          onClose={() => {
+            setIsExportOpen(false);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+function FailureRows({ view }: { view: SessionView }): ReactElement {
+  const { size, gutter } = useLayout();
+  const renderReading = useReadingRenderer(view, size === 'compact' ? 'compact' : 'wide');
+  const failures = view.measuredPoints.filter(({ result }) => result === 'fail');
+  return (
+    <View style={{ marginHorizontal: -gutter }}>
+      {failures.slice(0, MAX_LISTED_FAILURE_COUNT).map((measured) => (
+        <View key={measured.point.id}>{renderReading(measured)}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  column: { gap: 16, paddingVertical: 16 },
+});

@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ReadingFilterBar } from '../../components/readings/ReadingFilterBar';
+import { ReadingRow } from '../../components/readings/ReadingRow';
+import { ReadingTableHeader } from '../../components/readings/ReadingTableHeader';
+import { Text } from '../../components/Text';
+import { countResults } from '../../domain/measured-points';
+import type { MeasuredPoint } from '../../domain/measured-points';
+import { filterMeasuredPoints } from '../../domain/reading-filter';
+import type { ReadingFilter } from '../../domain/reading-filter';
+import { useLayout } from '../../theme/use-layout';
+import { useAppNavigation } from '../shell/routes';
+import type { SessionView } from './session-view';
+
+/** Returns a renderer of read-only rows, each of which opens its point on the map. */
+export function useReadingRenderer(
+  { content, comparison }: SessionView,
+  layout: 'compact' | 'wide',
+): (measured: MeasuredPoint) => ReactElement {
+  const navigation = useAppNavigation();
+  const sessionId = content.session.id;
+  const comparedById = useMemo(
+    () => new Map(comparison?.points.map((compared) => [compared.current.point.id, compared])),
+    [comparison],
+  );
+  const openPoint = useCallback(
+    (pointId: string) => {
+      navigation.navigate('SessionMap', { sessionId, pointId });
+    },
+    [navigation, sessionId],
+  );
+  return (measured) => (
+    <ReadingRow
+      measured={measured}
+      baseline={comparedById.get(measured.point.id)}
+      layout={layout}
+      onPress={openPoint}
+    />
+  );
+}
+
+export function SessionReadings({ view }: { view: SessionView }): ReactElement {
+  const isCompact = useLayout().size === 'compact';
+  const renderReading = useReadingRenderer(view, isCompact ? 'compact' : 'wide');
+  const [filter, setFilter] = useState<ReadingFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  return (
+    <View style={styles.readings}>
+      <ReadingFilterBar
+        counts={countResults(view.measuredPoints)}
+        filter={filter}
+        onFilterChange={setFilter}
+        searchText={searchText}
+        onSearchChange={setSearchText}
+      />
+      {!isCompact && <ReadingTableHeader />}
+      <FlashList
+        data={filterMeasuredPoints(view.measuredPoints, filter, searchText)}
+        keyExtractor={({ point }) => point.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => renderReading(item)}
+        ListEmptyComponent={
+          <Text variant="detail" color="textTertiary" style={styles.empty}>
+            No matching readings
+          </Text>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readings: { flex: 1 },
+  empty: { padding: 48, textAlign: 'center' },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
+import { IntegrityBanner } from '../shell/IntegrityBanner';
+import { QueryScreen } from '../shell/QueryScreen';
+import type { RouteProps } from '../shell/routes';
+import { useSessionView } from './session-view';
+import { SessionReadings } from './SessionReadings';
+
+export function SessionReadingsScreen({
+  navigation,
+  route,
+}: RouteProps<'SessionReadings'>): ReactElement {
+  return (
+    <QueryScreen title="Readings" query={useSessionView(route.params.sessionId)}>
+      {(view) => (
+        <Screen
+          title="Readings"
+          subtitle={view.content.session.title}
+          backTitle="Session"
+          onBack={() => {
+            navigation.goBack();
+          }}
+        >
+          {view.content.integrity === 'failed' && <IntegrityBanner />}
+          <SessionReadings view={view} />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

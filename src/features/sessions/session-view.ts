@@ -1,0 +1,39 @@
+import { useCallback } from 'react';
+import { compareSessions } from '../../domain/comparison';
+import type { Comparison } from '../../domain/comparison';
+import { listMeasuredPoints } from '../../domain/measured-points';
+import type { MeasuredPoint } from '../../domain/measured-points';
+import { readBaseline } from '../../storage/baseline';
+import type { Baseline } from '../../storage/baseline';
+import type { Database } from '../../storage/database';
+import { readSessionContent } from '../../storage/session-content';
+import type { CheckedSession } from '../../storage/session-content';
+import { useQuery } from '../shell/use-query';
+import type { Query } from '../shell/use-query';
+
+export interface SessionView {
+  content: CheckedSession;
+  measuredPoints: MeasuredPoint[];
+  baseline: Baseline;
+  /** Null without an available baseline. */
+  comparison: Comparison | null;
+}
+
+export async function readSessionView(
+  database: Database,
+  sessionId: string,
+): Promise<SessionView | null> {
+  const content = await readSessionContent(database, sessionId);
+  if (!content) return null;
+  const baseline = await readBaseline(database, content.session);
+  return {
+    content,
+    measuredPoints: listMeasuredPoints(content),
+    baseline,
+    comparison: baseline.kind === 'available' ? compareSessions(content, baseline.content) : null,
+  };
+}
+
+export function useSessionView(sessionId: string): Query<SessionView | null> {
+  return useQuery(useCallback((database) => readSessionView(database, sessionId), [sessionId]));
+}

@@ -1,0 +1,28 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { App } from '../../src/App';
+import { openSeededDevice } from './seed';
+import type { Seed } from './seed';
+
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 1180, height: 820 };
+
+/** Starts the whole app on a new device that holds `seed`. `context` reads the same file. */
+export async function renderApp(seed: Seed = {}, windowSize = PHONE) {
+  const opened = await openSeededDevice(seed);
+  const dimensions = { ...windowSize, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: dimensions, screen: dimensions });
+  render(<App services={opened.device.services} />);
+  await screen.findByRole('button', { name: 'About' });
+  return opened;
+}
+
+/** Waits until the control is on the screen and enabled, then presses it. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = await waitFor(() => screen.getByRole(role, { name, disabled: false }));
+  fireEvent.press(control);
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
