@@ -1,0 +1,51 @@
+import Papa from 'papaparse';
+import { formatDecimal } from '../../domain/decimal-format';
+import { listMeasuredPoints } from '../../domain/measured-points';
+import type { MeasuredPoint } from '../../domain/measured-points';
+import { formatReadingValue } from '../../domain/reading-format';
+import type { Limits, SessionContent } from '../../domain/types';
+
+const HEADER = 'refDes,signal,unit,nominal,tolType,tolValue,value,result,note'.split(',');
+/** Excel reads a CSV file as UTF-8 only when it starts with a byte order mark. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const NEWLINE = '\r\n';
+
+/** Returns one row per snapshot point, in measuring order. */
+export function formatSessionCsv(content: SessionContent): string {
+  const table = Papa.unparse([HEADER, ...listMeasuredPoints(content).map(createRow)], {
+    newline: NEWLINE,
+    // LibreOffice also splits at semicolons and tabs, which would start an unescaped cell.
+    quotes: (cell: string) => /[;\t]/.test(cell),
+  });
+  return BYTE_ORDER_MARK + table + NEWLINE;
+}
+
+function createRow({ point, reading, result }: MeasuredPoint): string[] {
+  return [
+    escapeFormula(point.refDes),
+    escapeFormula(point.signalName),
+    escapeFormula(point.unit),
+    formatNumber(point.nominal),
+    point.tolType,
+    formatTolerance(point),
+    formatReadingValue(reading, point.unit),
+    result,
+    escapeFormula(reading?.note ?? ''),
+  ];
+}
+
+/** A range is text, so one with a negative minimum is escaped. */
+function formatTolerance({ tolType, tolValue, minValue, maxValue }: Limits): string {
+  return tolType === 'range'
+    ? escapeFormula(`${formatNumber(minValue)}..${formatNumber(maxValue)}`)
+    : formatNumber(tolValue);
+}
+
+function formatNumber(value: number | null): string {
+  return value === null ? '' : formatDecimal(value);
+}
+
+/** Papa Parse's `escapeFormulae` option misses multi-line cells and escapes negative numbers. */
+function escapeFormula(text: string): string {
+  return /^[=+\-@\t\r]/.test(text) ? `'${text}` : text;
+}
