@@ -17,3 +17,17 @@ export function createYielder(): () => Promise<void> {
     sliceStartTime = Date.now();
   };
 }
+
+/** Receives the finished fraction of a long command, 0 to 1. */
+export type OnProgress = (fraction: number) => void;
+
+/** Returns a function to await between steps, which calls `onProgress` and then yields if due. */
+export function createProgressReporter(
+  onProgress: OnProgress,
+): (fraction: number) => Promise<void> {
+  const yieldIfDue = createYielder();
+  return (fraction) => {
+    onProgress(fraction);
+    return yieldIfDue();
+  };
+}

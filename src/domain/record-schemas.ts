@@ -1,7 +1,14 @@
 import { boolean, number, object, string } from 'yup';
 import type { NumberSchema, ObjectSchema, StringSchema } from 'yup';
 import { MAX_LENGTHS, MAX_OUTLINE_MM, MIN_OUTLINE_MM } from './field-limits';
-import type { BoardSnapshot, Reading, SessionDetails, TestPoint } from './types';
+import type {
+  Board,
+  BoardSnapshot,
+  Reading,
+  SessionDetails,
+  SessionHeader,
+  TestPoint,
+} from './types';
 
 // Field rules of stored records, shared by forms, commands and restore.
 // Validate with `{ strict: true }`. Custom messages are shown to the user.
@@ -29,15 +36,24 @@ const idSchema = string()
   .defined()
   .matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/);
 const fractionSchema = number().defined().min(0).max(1).nullable();
-const timeSchema = string()
+export const timeSchema = string()
   .defined()
-  .test('iso-time', (value) => new Date(value).toJSON() === value);
+  .test({ name: 'iso-time', skipAbsent: true, test: (time) => new Date(time).toJSON() === time });
 
 export const boardSnapshotSchema: ObjectSchema<BoardSnapshot> = object({
   name: createRequiredTextSchema('a name', MAX_LENGTHS.boardName),
   revisionLabel: createTextSchema(MAX_LENGTHS.revisionLabel),
   outlineWidth: outlineLengthSchema,
   outlineHeight: outlineLengthSchema,
+});
+
+export const boardSchema: ObjectSchema<Board> = boardSnapshotSchema.shape({
+  id: idSchema,
+  notes: createTextSchema(MAX_LENGTHS.note),
+  cadOriginX: createFiniteNumberSchema().nullable(),
+  cadOriginY: createFiniteNumberSchema().nullable(),
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
 });
 
 export const testPointSchema: ObjectSchema<TestPoint> = object({
@@ -69,6 +85,29 @@ export const sessionDetailsSchema: ObjectSchema<SessionDetails> = object({
   operator: createTextSchema(MAX_LENGTHS.sessionDetail),
   instrument: createTextSchema(MAX_LENGTHS.sessionDetail),
   notes: createTextSchema(MAX_LENGTHS.note),
+});
+
+export const sessionHeaderSchema: ObjectSchema<SessionHeader> = sessionDetailsSchema.shape({
+  id: idSchema,
+  boardId: idSchema,
+  // The form requires a title, but the backup format does not.
+  title: createTextSchema(MAX_LENGTHS.sessionDetail),
+  state: string()
+    .defined()
+    .oneOf(['draft', 'completed', 'adopted', 'archived'] as const),
+  prevState: string()
+    .defined()
+    .oneOf(['completed', 'adopted'] as const)
+    .nullable(),
+  sourceSessionId: idSchema.nullable(),
+  isBaseline: boolean().defined(),
+  startedAt: timeSchema,
+  completedAt: timeSchema.nullable(),
+  adoptedAt: timeSchema.nullable(),
+  checksum: string()
+    .defined()
+    .matches(/^[\da-f]{64}$/)
+    .nullable(),
 });
 
 export const readingSchema: ObjectSchema<Reading> = object({

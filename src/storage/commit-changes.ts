@@ -16,10 +16,18 @@ interface Identified {
 /**
  * Applies `changes` in order, all or none. This is the only write path; call it inside
  * `runExclusive`. RxDB keeps references to written documents, so do not mutate them afterwards.
+ * `afterChange` runs inside the transaction, so it must not read the database.
  */
-export function commitChanges(database: Database, changes: Iterable<Change>): Promise<void> {
+export function commitChanges(
+  database: Database,
+  changes: Iterable<Change>,
+  afterChange?: () => Promise<void>,
+): Promise<void> {
   return database.sql.runTransaction(async () => {
-    for (const change of changes) await applyChange(database, change);
+    for (const change of changes) {
+      await applyChange(database, change);
+      await afterChange?.();
+    }
   });
 }
 

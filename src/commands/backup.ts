@@ -1,0 +1,161 @@
+import { formatCompactDate } from '../domain/date-format';
+import type { Reading, SessionHeader } from '../domain/types';
+import { MAX_BACKUP_BYTE_COUNT } from '../formats/backup/backup-file';
+import { RECORD_BATCH_SIZE, findInBatches, scaleProgress } from '../formats/backup/batches';
+import type { ReportProgress } from '../formats/backup/batches';
+import { createRecordValidators } from '../formats/backup/record-validators';
+import {
+  findBoardReferenceProblem,
+  findSessionReferenceProblem,
+} from '../formats/backup/references';
+import { planBackups } from '../formats/backup/write-backup';
+import type { BackupSource } from '../formats/backup/write-backup';
+import type { OutputFile } from '../services/file-service';
+import { readDeviceRecords, readSessionSnapshots } from '../storage/backup-queries';
+import type { DeviceRecords } from '../storage/backup-queries';
+import { commitChanges } from '../storage/commit-changes';
+import type { Database } from '../storage/database';
+import { readSessionContent } from '../storage/session-content';
+import { createSettingsChange, readSettings } from '../storage/settings';
+import { getTimestamp } from './context';
+import type { CommandContext } from './context';
+import { createProgressReporter } from './cooperative';
+import type { OnProgress } from './cooperative';
+
+export interface WrittenBackup {
+  output: OutputFile;
+  byteCount: number;
+}
+
+export interface DamagedSession {
+  id: string;
+  title: string;
+  boardName: string;
+}
+
+export type BackupResult =
+  | { kind: 'ok'; createdAt: string; files: WrittenBackup[] }
+  /** These sessions would make the file unrestorable. Pass their ids as `omittedSessionIds`. */
+  | { kind: 'damagedSessions'; sessions: DamagedSession[] }
+  /** A board or a point would. `detail` is a sentence shown to the user. */
+  | { kind: 'damagedBoard'; detail: string };
+
+/** Writes the backup to temporary files. It applies the checks of a restore first. */
+export function createBackup(
+  context: CommandContext,
+  onProgress: OnProgress,
+  omittedSessionIds: string[] = [],
+): Promise<BackupResult> {
+  const { database } = context;
+  return database.runExclusive(async () => {
+    const report = createProgressReporter(onProgress);
+    const pause = (): Promise<void> => report(0);
+    const device = await readDeviceRecords(database, pause);
+    const sessions = device.sessions.filter(({ id }) => !omittedSessionIds.includes(id));
+
+    const { readings, damaged } = await readReadings(
+      database,
+      sessions,
+      scaleProgress(report, 0, 0.4),
+    );
+    if (damaged.length > 0) {
+      const boardNames = new Map(device.boards.map(({ id, name }) => [id, name]));
+      return {
+        kind: 'damagedSessions',
+        sessions: damaged.map(({ id, title, boardId }) => ({
+          id,
+          title,
+          boardName: boardNames.get(boardId) ?? '',
+        })),
+      };
+    }
+    const detail = await findBoardProblem({ ...device, sessions }, () => report(0.4));
+    if (detail) return { kind: 'damagedBoard', detail };
+
+    const createdAt = getTimestamp(context);
+    const source = { ...device, sessions, readings };
+    const files = await writeFiles(context, source, createdAt, scaleProgress(report, 0.4, 1));
+    return { kind: 'ok', createdAt, files };
+  });
+}
+
+/** Call it once the user has shared or saved the backup: a temporary file protects nothing. */
+export function recordBackupTime({ database }: CommandContext, createdAt: string): Promise<void> {
+  return database.runExclusive(async () => {
+    const settings = await readSettings(database);
+    await commitChanges(database, [createSettingsChange({ ...settings, lastBackupAt: createdAt })]);
+  });
+}
+
+/** Verifies and validates each session, and collects the readings of the intact ones. */
+async function readReadings(
+  database: Database,
+  sessions: SessionHeader[],
+  report: ReportProgress,
+): Promise<{ readings: Reading[]; damaged: SessionHeader[] }> {
+  const validators = createRecordValidators();
+  const readings: Reading[] = [];
+  const damaged: SessionHeader[] = [];
+  for (const [index, header] of sessions.entries()) {
+    const content = await readSessionContent(database, header.id);
+    await report(index / sessions.length);
+    const isIntact =
+      content !== null &&
+      content.integrity !== 'failed' &&
+      validators.sessions(content.session) === null &&
+      content.readings.every((reading) => validators.readings(reading) === null) &&
+      findSessionReferenceProblem(content) === null;
+    if (isIntact) for (const reading of content.readings) readings.push(reading);
+    else damaged.push(header);
+    await report((index + 1) / sessions.length);
+  }
+  return { readings, damaged };
+}
+
+async function findBoardProblem(
+  { boards, testPoints, sessions }: DeviceRecords,
+  pause: () => Promise<void>,
+): Promise<string | null> {
+  const validators = createRecordValidators();
+  return (
+    (await findInBatches(boards, RECORD_BATCH_SIZE, pause, (board) =>
+      validators.boards(board) ? `Board “${board.name}” is damaged.` : null,
+    )) ??
+    (await findInBatches(testPoints, RECORD_BATCH_SIZE, pause, (point) => {
+      if (!validators.testPoints(point)) return null;
+      const boardName = boards.find(({ id }) => id === point.boardId)?.name ?? '';
+      return `Test point ${point.refDes} of board “${boardName}” is damaged.`;
+    })) ??
+    findBoardReferenceProblem(boards, testPoints, sessions)
+  );
+}
+
+async function writeFiles(
+  { database, services }: CommandContext,
+  source: BackupSource,
+  createdAt: string,
+  report: ReportProgress,
+): Promise<WrittenBackup[]> {
+  const plans = await planBackups(
+    source,
+    {
+      createdAt,
+      maxByteCount: MAX_BACKUP_BYTE_COUNT,
+      createSha256: services.createSha256,
+      loadSession: (header) => readSessionSnapshots(database, header),
+    },
+    scaleProgress(report, 0, 0.5),
+  );
+  const files: WrittenBackup[] = [];
+  for (const [index, plan] of plans.entries()) {
+    const partSuffix = plans.length > 1 ? `-${index + 1}-of-${plans.length}` : '';
+    const name = `bench-record-${formatCompactDate(new Date(createdAt))}${partSuffix}.json`;
+    const output = await services.files.createOutputFile(name, 'application/json');
+    await plan.writeTo(
+      (text) => output.appendText(text),
+      (fraction) => report(0.5 + (0.5 * (index + fraction)) / plans.length),
+    );
+    files.push({ output, byteCount: plan.byteCount });
+  }
+  return files;
+}

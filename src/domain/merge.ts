@@ -1,0 +1,80 @@
+import { getDesignatorKey, sortPoints } from './designators';
+import { MAX_ACTIVE_POINT_COUNT } from './field-limits';
+import type { Board, SessionContent, SessionHeader, TestPoint } from './types';
+
+interface Records<SessionItem> {
+  boards: Board[];
+  testPoints: TestPoint[];
+  sessions: SessionItem[];
+}
+
+export interface MergePlan {
+  /** The records to insert. No record on the device changes. */
+  additions: Records<SessionContent>;
+  /** Incoming boards, points and sessions whose id is already on the device. */
+  conflictCount: number;
+  conflictingSessions: SessionContent[];
+  /** Active incoming points that arrive archived: their designator is taken or the board is full. */
+  archivedPointCount: number;
+}
+
+export function planMerge(
+  device: Records<SessionHeader>,
+  incoming: Records<SessionContent>,
+): MergePlan {
+  const boardIds = collectIds(device.boards);
+  const pointIds = collectIds(device.testPoints);
+  const sessionIds = collectIds(device.sessions);
+  const boardIdsWithBaseline = new Set(
+    device.sessions.filter(({ isBaseline }) => isBaseline).map(({ boardId }) => boardId),
+  );
+
+  const boards = incoming.boards.filter(({ id }) => !boardIds.has(id));
+  const newPoints = incoming.testPoints.filter(({ id }) => !pointIds.has(id));
+  const displacedIds = findDisplacedPointIds(device.testPoints, newPoints);
+  const testPoints = newPoints.map((point) =>
+    displacedIds.has(point.id) ? { ...point, archived: true } : point,
+  );
+  const sessions = incoming.sessions
+    .filter(({ session }) => !sessionIds.has(session.id))
+    .map(({ session, readings }) => {
+      const isBaseline = session.isBaseline && !boardIdsWithBaseline.has(session.boardId);
+      return { session: { ...session, isBaseline }, readings };
+    });
+
+  const additions = { boards, testPoints, sessions };
+  return {
+    additions,
+    conflictCount: countRecords(incoming) - countRecords(additions),
+    conflictingSessions: incoming.sessions.filter(({ session }) => sessionIds.has(session.id)),
+    archivedPointCount: displacedIds.size,
+  };
+}
+
+/** On a board that fills up, the points that are earlier in measuring order stay active. */
+function findDisplacedPointIds(devicePoints: TestPoint[], newPoints: TestPoint[]): Set<string> {
+  const keysByBoardId = new Map<string, Set<string>>();
+  for (const { boardId, refDes } of devicePoints.filter(({ archived }) => !archived)) {
+    const keys = keysByBoardId.get(boardId) ?? new Set<string>();
+    keysByBoardId.set(boardId, keys.add(getDesignatorKey(refDes)));
+  }
+
+  const displacedIds = new Set<string>();
+  for (const [boardId, keys] of keysByBoardId) {
+    const arrivals = newPoints.filter((point) => point.boardId === boardId && !point.archived);
+    for (const { id, refDes } of sortPoints(arrivals)) {
+      const key = getDesignatorKey(refDes);
+      if (keys.has(key) || keys.size >= MAX_ACTIVE_POINT_COUNT) displacedIds.add(id);
+      else keys.add(key);
+    }
+  }
+  return displacedIds;
+}
+
+function collectIds(records: { id: string }[]): Set<string> {
+  return new Set(records.map(({ id }) => id));
+}
+
+function countRecords({ boards, testPoints, sessions }: Records<unknown>): number {
+  return boards.length + testPoints.length + sessions.length;
+}

@@ -1,0 +1,33 @@
+/** Called between batches with the finished fraction, 0 to 1. It may yield to the event loop. */
+export type ReportProgress = (fraction: number) => Promise<void>;
+
+/** Boards, points and readings per batch. A session holds up to 500 points and is a batch alone. */
+export const RECORD_BATCH_SIZE = 100;
+
+/** Maps the progress of one phase to the interval from `start` to `end` of the whole. */
+export function scaleProgress(report: ReportProgress, start: number, end: number): ReportProgress {
+  return (fraction) => report(start + fraction * (end - start));
+}
+
+export function splitIntoBatches<Item>(items: Item[], batchSize = RECORD_BATCH_SIZE): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, batchIndex) =>
+    items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
+  );
+}
+
+/** Calls `inspect` on each item until it returns a value other than null, and returns that value. */
+export async function findInBatches<Item, Found>(
+  items: Item[],
+  batchSize: number,
+  report: ReportProgress,
+  inspect: (item: Item, index: number) => Found | null,
+): Promise<Found | null> {
+  let index = 0;
+  for (const item of items) {
+    const found = inspect(item, index);
+    if (found !== null) return found;
+    index += 1;
+    if (index % batchSize === 0) await report(index / items.length);
+  }
+  return null;
+}

@@ -1,0 +1,46 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { MAX_BACKUP_BYTE_COUNT } from './backup-file';
+import type { BackupProblem } from './backup-file';
+import type { ReportProgress } from './batches';
+
+export interface ByteSource {
+  byteCount: number;
+  readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
+}
+
+const CHUNK_BYTE_COUNT = 128 * 1024;
+
+/** Checks the size, decodes and parses. The text is released when it returns. An I/O error throws. */
+export async function parseBackupJson(
+  source: ByteSource,
+  report: ReportProgress,
+): Promise<{ json: unknown } | BackupProblem> {
+  if (source.byteCount > MAX_BACKUP_BYTE_COUNT) return { reason: 'tooLarge' };
+  if (source.byteCount === 0) return { reason: 'empty' };
+
+  const text = await readUtf8Text(source, report);
+  if (text === null) return { reason: 'notUtf8' };
+  await report(1);
+  try {
+    return { json: JSON.parse(text) };
+  } catch {
+    return { reason: 'notJson' };
+  }
+}
+
+/** Drops a byte order mark. Returns null at the first invalid byte, so a binary file fails early. */
+async function readUtf8Text(source: ByteSource, report: ReportProgress): Promise<string | null> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const chunks: string[] = [];
+  for (let offset = 0; offset < source.byteCount; offset += CHUNK_BYTE_COUNT) {
+    const end = Math.min(offset + CHUNK_BYTE_COUNT, source.byteCount);
+    const bytes = await source.readBytes(offset, end - offset);
+    try {
+      chunks.push(decoder.decode(bytes, { stream: end < source.byteCount }));
+    } catch {
+      return null;
+    }
+    await report(end / source.byteCount);
+  }
+  return chunks.join('');
+}

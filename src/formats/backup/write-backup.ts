@@ -1,0 +1,133 @@
+import { TextEncoder } from '@exodus/bytes/encoding.js';
+import { sortById } from '../../domain/checksum';
+import type { CreateSha256 } from '../../domain/checksum';
+import { compareCodeUnits } from '../../domain/text';
+import type { Reading, Session, SessionHeader } from '../../domain/types';
+import { BACKUP_APP_FORMAT, BACKUP_SCHEMA_VERSION } from './backup-file';
+import type { BackupRecords, JsonObject } from './backup-file';
+import { splitIntoBatches } from './batches';
+import type { ReportProgress } from './batches';
+import { writeCanonicalFile } from './canonical-file';
+
+/** Snapshots are half of a backup, so each is loaded only while it is being written. */
+export type BackupSource = BackupRecords<SessionHeader>;
+
+export interface BackupOptions {
+  createdAt: string;
+  maxByteCount: number;
+  createSha256: CreateSha256;
+  loadSession: (header: SessionHeader) => Promise<Session>;
+}
+
+/** A file whose checksum and size are known. Nothing has been written yet. */
+export interface PlannedBackup {
+  byteCount: number;
+  writeTo(append: (text: string) => Promise<void>, report: ReportProgress): Promise<void>;
+}
+
+const CHECKSUM_FIELD_BYTE_COUNT = '"checksum":"",'.length + 64;
+/** UTF-16 units per append. Each append is a native call that also encodes on the JS thread. */
+const APPEND_LENGTH = 64 * 1024;
+
+/**
+ * Returns one file, or several that each restore alone when one would exceed `maxByteCount`.
+ * The checksum precedes most of the data in a file, so hashing is a pass of its own.
+ */
+export async function planBackups(
+  source: BackupSource,
+  options: BackupOptions,
+  report: ReportProgress,
+): Promise<PlannedBackup[]> {
+  const planned = await planFile(source, options, report);
+  if (planned.byteCount <= options.maxByteCount) return [planned];
+  const parts: PlannedBackup[][] = [];
+  for (const { boards, sessions } of splitSource(source)) {
+    const boardIds = new Set(boards.map(({ id }) => id));
+    const sessionIds = new Set(sessions.map(({ id }) => id));
+    const testPoints = source.testPoints.filter(({ boardId }) => boardIds.has(boardId));
+    const readings = source.readings.filter(({ sessionId }) => sessionIds.has(sessionId));
+    const part = { boards, testPoints, sessions, readings };
+    parts.push(await planBackups(part, options, () => report(1)));
+  }
+  return parts.flat();
+}
+
+/** Splits by board, and a single board into two halves of its sessions. */
+function splitSource({ boards, sessions }: BackupSource): Omit<BackupSource, FilteredName>[] {
+  if (boards.length > 1) {
+    return boards.map((board) => ({
+      boards: [board],
+      sessions: sessions.filter(({ boardId }) => boardId === board.id),
+    }));
+  }
+  if (sessions.length <= 1) throw new Error('One board with one session exceeds maxByteCount');
+  return splitIntoBatches(sessions, Math.ceil(sessions.length / 2)).map((half) => ({
+    boards,
+    sessions: half,
+  }));
+}
+
+type FilteredName = 'testPoints' | 'readings';
+
+async function planFile(
+  source: BackupSource,
+  options: BackupOptions,
+  report: ReportProgress,
+): Promise<PlannedBackup> {
+  const fields: JsonObject = {
+    appFormat: BACKUP_APP_FORMAT,
+    schemaVersion: BACKUP_SCHEMA_VERSION,
+    createdAt: options.createdAt,
+    boards: sortById(source.boards),
+    testPoints: sortById(source.testPoints),
+    sessions: sortById(source.sessions),
+    readings: await sortReadings(source.readings, () => report(0)),
+  };
+  const loadSession = (item: unknown): Promise<Session> =>
+    options.loadSession(item as SessionHeader);
+
+  const hash = options.createSha256();
+  const encoder = new TextEncoder();
+  let byteCount = CHECKSUM_FIELD_BYTE_COUNT;
+  function addToHash(text: string): void {
+    hash.update(text);
+    byteCount += encoder.encode(text).length;
+  }
+  await writeCanonicalFile(fields, { write: addToHash, report, loadSession });
+  const file = { ...fields, checksum: hash.digestHex() };
+
+  return {
+    byteCount,
+    async writeTo(append, reportWriting) {
+      let pendingText = '';
+      async function write(text: string): Promise<void> {
+        pendingText += text;
+        if (pendingText.length < APPEND_LENGTH) return;
+        await append(pendingText);
+        pendingText = '';
+      }
+      await writeCanonicalFile(file, { write, report: reportWriting, loadSession });
+      await append(pendingText);
+    },
+  };
+}
+
+/** One sort of 200,000 readings blocks for a second, so this sorts 256 buckets by id prefix. */
+async function sortReadings(readings: Reading[], pause: () => Promise<void>): Promise<Reading[]> {
+  const buckets = new Map<string, Reading[]>();
+  for (const batch of splitIntoBatches(readings)) {
+    for (const reading of batch) {
+      const prefix = reading.id.slice(0, 2);
+      const bucket = buckets.get(prefix);
+      if (bucket) bucket.push(reading);
+      else buckets.set(prefix, [reading]);
+    }
+    await pause();
+  }
+  const sorted: Reading[] = [];
+  for (const [, bucket] of [...buckets].sort(([left], [right]) => compareCodeUnits(left, right))) {
+    for (const reading of sortById(bucket)) sorted.push(reading);
+    await pause();
+  }
+  return sorted;
+}
