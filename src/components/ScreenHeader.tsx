@@ -22,7 +22,7 @@ export interface ScreenHeaderProps {
 }
 
 /** The header has a fixed row, so its text grows less than body text, as system bars do. */
-const MAX_HEADER_FONT_SCALE = 1.3;
+export const MAX_HEADER_FONT_SCALE = 1.3;
 
 export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
   const { title, subtitle, actions } = props;

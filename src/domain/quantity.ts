@@ -13,7 +13,7 @@ export type ParsedQuantity =
   | { kind: 'invalid'; message: string };
 
 /** A double holds 15 significant decimal digits exactly. */
-const MAX_SIGNIFICANT_DIGITS = 15;
+export const MAX_SIGNIFICANT_DIGITS = 15;
 const MAX_MAGNITUDE = 1e300;
 const MIN_MAGNITUDE = 1e-300;
 

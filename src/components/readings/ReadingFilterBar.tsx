@@ -18,6 +18,9 @@ interface ReadingFilterBarProps {
   searchText: string;
   onSearchChange: (searchText: string) => void;
   onSearchSubmit?: () => void;
+  onSearchCancel?: () => void;
+  /** Defaults to the window's size. */
+  layout?: 'compact' | 'wide';
   /** Icon buttons at the end of the bar. */
   children?: ReactNode;
 }
@@ -30,9 +33,12 @@ export function ReadingFilterBar({
   searchText,
   onSearchChange,
   onSearchSubmit,
+  onSearchCancel,
+  layout,
   children,
 }: ReadingFilterBarProps): ReactElement {
-  const isCompact = useLayout().size === 'compact';
+  const { size } = useLayout();
+  const isCompact = (layout ?? size) === 'compact';
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const searchProps = { value: searchText, onChange: onSearchChange, onSubmit: onSearchSubmit };
 
@@ -46,6 +52,7 @@ export function ReadingFilterBar({
           onPress={() => {
             setIsSearchOpen(false);
             onSearchChange('');
+            onSearchCancel?.();
           }}
         />
       </View>

@@ -16,7 +16,8 @@ const BASE_UNIT_NAMES: Record<SiUnit['base'], string> = {
   s: 'seconds',
 };
 
-const PREFIX_NAMES = new Map([
+/** By power of ten. */
+export const PREFIX_NAMES = new Map([
   [-12, 'pico'],
   [-9, 'nano'],
   [-6, 'micro'],

@@ -1,0 +1,29 @@
+import { useWindowDimensions } from 'react-native';
+import { useLayout } from '../../theme/use-layout';
+
+/** A phone in landscape is lower than this. */
+const MIN_STACKED_HEIGHT = 520;
+const MIN_ROOMY_HEIGHT = 700;
+
+export interface CaptureLayout {
+  /** The list is beside the input and the keypad, not above them. */
+  hasTwoPanes: boolean;
+  hasMap: boolean;
+  /** Uses the tablet's wide rows and larger input. */
+  isWide: boolean;
+  /** The window is so low that the list needs every spare point. */
+  isDense: boolean;
+}
+
+export function useCaptureLayout(): CaptureLayout {
+  const { size } = useLayout();
+  const { width, height } = useWindowDimensions();
+  const isLowLandscape = height < MIN_STACKED_HEIGHT && width > height;
+  const isWide = size !== 'compact' && !isLowLandscape;
+  return {
+    hasTwoPanes: size === 'expanded' || isLowLandscape,
+    hasMap: isWide && (size === 'expanded' || height >= MIN_ROOMY_HEIGHT),
+    isWide,
+    isDense: height < MIN_ROOMY_HEIGHT,
+  };
+}
