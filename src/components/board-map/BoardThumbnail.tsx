@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import type { Outline, Side } from '../../domain/types';
 import { MAP_COLORS } from '../../theme/colors';
+import { getDefaultSide } from './map-dots';
 import type { MapDot } from './map-dots';
 import {
   FIT_VIEWPORT,
@@ -23,7 +24,6 @@ interface BoardThumbnailProps {
   dots: readonly MapDot[];
   width: number;
   height: number;
-  /** By default, the top unless only the bottom has dots. */
   side?: Side;
 }
 
@@ -89,12 +89,6 @@ export const BoardThumbnail = memo(function BoardThumbnail({
     </View>
   );
 });
-
-function getDefaultSide(dots: readonly MapDot[]): Side {
-  const placedDots = dots.filter(({ point }) => point.x !== null);
-  const isTopEmpty = placedDots.every(({ point }) => point.side === 'bottom');
-  return isTopEmpty && placedDots.length > 0 ? 'bottom' : 'top';
-}
 
 function createGridPath(frame: MapFrame, board: Projection): string {
   const step = getGridStep(frame.fitScale);

@@ -126,5 +126,7 @@ export function drawSelection(
   else drawDot(canvas, marker.status, dot, dotRadius);
   const ringPaint = marker.haloScale > 1 ? PAINTS.ringAroundHalo : PAINTS.ring;
   canvas.drawCircle(ring.x, ring.y, getRingRadius(marker, dotRadius), ringPaint);
-  if (selectedLabel && font) drawLabel(canvas, marker, dot, selectedLabel, font);
+  // The selected label is never dimmed, whatever its status.
+  if (selectedLabel && font)
+    drawLabel(canvas, { ...marker, status: 'defined' }, dot, selectedLabel, font);
 }

@@ -1,6 +1,6 @@
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint, Status } from '../../domain/measured-points';
-import type { TestPoint } from '../../domain/types';
+import type { Side, TestPoint } from '../../domain/types';
 
 export interface MapDot {
   point: Pick<TestPoint, 'id' | 'refDes' | 'signalName' | 'side' | 'x' | 'y'>;
@@ -14,4 +14,11 @@ export function createPointDots(points: readonly MapDot['point'][]): MapDot[] {
 
 export function createResultDots(measuredPoints: readonly MeasuredPoint[]): MapDot[] {
   return measuredPoints.map((measured) => ({ point: measured.point, status: getStatus(measured) }));
+}
+
+/** Returns the top, unless only the bottom has placed dots. */
+export function getDefaultSide(dots: readonly MapDot[]): Side {
+  const placedDots = dots.filter(({ point }) => point.x !== null);
+  const isTopEmpty = placedDots.every(({ point }) => point.side === 'bottom');
+  return isTopEmpty && placedDots.length > 0 ? 'bottom' : 'top';
 }

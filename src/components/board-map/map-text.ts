@@ -1,3 +1,4 @@
+import { formatCount } from '../../domain/text';
 import type { Side } from '../../domain/types';
 import type { MapDot } from './map-dots';
 import type { Marker } from './map-markers';
@@ -13,7 +14,7 @@ const REPLACEMENT_CHARACTER = '□';
 /** Returns "Board map, top side, 20 points. Failed: TP2, TP11." */
 export function describeMap(dots: readonly MapDot[], side: Side): string {
   const shown = dots.filter(({ point }) => point.side === side && point.x !== null);
-  const summary = `Board map, ${side} side, ${shown.length} ${shown.length === 1 ? 'point' : 'points'}.`;
+  const summary = `Board map, ${side} side, ${formatCount(shown.length, 'point')}.`;
   const failed = shown.filter(({ status }) => status === 'fail');
   if (failed.length === 0) return summary;
   const names = failed.slice(0, MAX_NAMED_FAILURE_COUNT).map(({ point }) => point.refDes);
