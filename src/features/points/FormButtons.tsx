@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { CopyPlusIcon, TrashIcon } from '../../components/icons';
+import type { PointDraft } from './point-form';
+import type { PointActions } from './use-point-actions';
+
+interface FormButtonsProps {
+  draft: PointDraft;
+  actions: PointActions;
+  /** Omitted on a phone, where Cancel is in the header and Save fills the row. */
+  onCancel?: () => void;
+}
+
+export function FormButtons({ draft, actions, onCancel }: FormButtonsProps): ReactElement {
+  return (
+    <View style={styles.buttons}>
+      {onCancel && (
+        <Button variant="text" label="Cancel" onPress={onCancel} style={styles.cancel} />
+      )}
+      {draft.intent === 'edit' && (
+        <>
+          <IconButton
+            label="Delete point"
+            icon={TrashIcon}
+            color="fail"
+            onPress={() => {
+              actions.remove([draft.source]);
+            }}
+          />
+          <Button
+            variant="secondary"
+            label="Duplicate"
+            icon={CopyPlusIcon}
+            onPress={() => {
+              actions.openDuplicate(draft.source);
+            }}
+          />
+        </>
+      )}
+      {draft.intent === 'add' && (
+        <Button
+          variant="secondary"
+          label="Save and add another"
+          isDisabled={actions.isRunning}
+          onPress={() => {
+            actions.saveDraft('addAnother');
+          }}
+        />
+      )}
+      <Button
+        label="Save point"
+        isDisabled={actions.isRunning}
+        onPress={() => {
+          actions.saveDraft('close');
+        }}
+        style={!onCancel && styles.fullWidth}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
+  cancel: { marginRight: 'auto', marginLeft: -9 },
+  fullWidth: { flexGrow: 1 },
+});

@@ -1,0 +1,124 @@
+import { memo, useEffect, useMemo, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { FlatList, ViewToken } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import ReorderableList from 'react-native-reorderable-list';
+import { Text } from '../../components/Text';
+import type { TestPoint } from '../../domain/types';
+import { PointColumnTitles } from './PointCells';
+import { PointRow } from './PointRow';
+import { useRowStyles } from './row-metrics';
+import type { RowMetrics } from './row-metrics';
+import { useStableCallback } from './use-stable-callback';
+
+interface PointListProps {
+  points: TestPoint[];
+  lockedIds: ReadonlySet<string>;
+  metrics: RowMetrics;
+  /** The list scrolls to this row when it is out of view. */
+  highlightedId?: string;
+  /** Defined only during multi-select. */
+  checkedDesignators?: ReadonlySet<string>;
+  /** Follows the last row, and the list scrolls to it. */
+  draftRow?: ReactElement;
+  emptyMessage: string;
+  onPress: (pointId: string) => void;
+  /** Without it the rows cannot be reordered. */
+  onMoveToIndex?: (pointId: string, toIndex: number) => void;
+}
+
+const FULLY_VISIBLE = { itemVisiblePercentThreshold: 99 };
+
+export const PointList = memo(function PointList({
+  points,
+  lockedIds,
+  metrics,
+  highlightedId,
+  checkedDesignators,
+  draftRow,
+  emptyMessage,
+  onPress,
+  onMoveToIndex,
+}: PointListProps): ReactElement {
+  const rowStyles = useRowStyles();
+  const isAnimated = !useReducedMotion();
+  const listRef = useRef<FlatList<TestPoint>>(null);
+  const visibleIdsRef = useRef(new Set<string>());
+  // A sideways swipe is left to the navigator's back gesture.
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]).failOffsetX([-16, 16]), []);
+
+  const storeVisibleIds = useStableCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    visibleIdsRef.current = new Set(viewableItems.map(({ key }) => key));
+  });
+  const scrollToTarget = useStableCallback(() => {
+    const index = draftRow ? points.length : points.findIndex(({ id }) => id === highlightedId);
+    if (index === -1 || visibleIdsRef.current.has(points[index]?.id ?? '')) return;
+    const offset = Math.max(0, index - 1) * metrics.height;
+    listRef.current?.scrollToOffset({ offset, animated: isAnimated });
+  });
+  const hasDraftRow = draftRow !== undefined;
+  useEffect(scrollToTarget, [scrollToTarget, highlightedId, hasDraftRow, points.length]);
+
+  return (
+    <>
+      {metrics.layout === 'table' && (
+        <View style={[rowStyles.row, styles.titles]}>
+          <View style={rowStyles.leading} />
+          <PointColumnTitles />
+          <View style={rowStyles.trailing} />
+        </View>
+      )}
+      <ReorderableList
+        ref={listRef}
+        data={points}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <PointRow
+            point={item}
+            index={index}
+            metrics={metrics}
+            isLocked={lockedIds.has(item.id)}
+            isHighlighted={item.id === highlightedId}
+            isChecked={checkedDesignators?.has(item.refDes)}
+            onPress={onPress}
+            onMoveToIndex={onMoveToIndex}
+          />
+        )}
+        getItemLayout={(_, index) => ({
+          length: metrics.height,
+          offset: metrics.height * index,
+          index,
+        })}
+        onReorder={({ from, to }) => {
+          const point = points[from];
+          if (point) onMoveToIndex?.(point.id, to);
+        }}
+        panGesture={panGesture}
+        onContentSizeChange={hasDraftRow ? scrollToTarget : undefined}
+        onViewableItemsChanged={storeVisibleIds}
+        viewabilityConfig={FULLY_VISIBLE}
+        initialNumToRender={16}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListFooterComponent={draftRow}
+        ListEmptyComponent={
+          hasDraftRow ? null : (
+            <Text variant="detail" color="textTertiary" style={styles.emptyMessage}>
+              {emptyMessage}
+            </Text>
+          )
+        }
+        style={styles.list}
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  titles: { minHeight: 32 },
+  list: { flex: 1 },
+  emptyMessage: { padding: 32, textAlign: 'center' },
+});
