@@ -2,7 +2,8 @@ import Big from 'big.js';
 
 /** Decimal exponents outside this range are written in scientific notation. */
 const MIN_PLAIN_EXPONENT = -12;
-const MAX_PLAIN_EXPONENT = 15;
+/** Plain notation above it would have more digits than `parseQuantity` accepts. */
+const MAX_PLAIN_EXPONENT = 14;
 
 /** Writes every digit of `value`, never rounding, padded with zeros to `minFractionDigits`. */
 export function formatDecimal(value: number | Big, minFractionDigits = 0): string {

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { App } from '../../src/App';
 import { openSeededDevice } from './seed';
@@ -20,9 +20,16 @@ export async function renderApp(seed: Seed = {}, windowSize = PHONE) {
 /** Waits until the control is on the screen and enabled, then presses it. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   const control = await waitFor(() => screen.getByRole(role, { name, disabled: false }));
-  fireEvent.press(control);
+  await act(async () => fireEvent.press(control));
 }
 
 export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** From the Board List, opens a session in the default tab of the board "Sensor Hub". */
+export async function openSession(title: string) {
+  await pressControl(/^Sensor Hub,/);
+  await pressControl(new RegExp(`^${title},`));
 }

@@ -49,7 +49,7 @@ export function ComparisonTableHeader(): ReactElement {
     ['Change', styles.change],
     ['Unit', styles.unit],
     ['Change %', styles.percent],
-    ['Tolerance', [styles.gauge, styles.centered]],
+    ['Tolerance', styles.gauge],
     ['Shift', styles.shift],
   ] as const;
   return (
@@ -158,13 +158,12 @@ const useStyles = createThemedStyles((colors) => ({
   wrapping: { flexWrap: 'wrap' },
   name: { flex: 1.4, minWidth: 110 },
   value: { flex: 1 },
-  valueContent: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  valueContent: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   change: { width: 84 },
   unit: { width: 34 },
   percent: { width: 70 },
-  gauge: { width: 112 },
+  gauge: { width: 112, textAlign: 'center' },
   shift: { width: 56, textAlign: 'right' },
-  centered: { textAlign: 'center' },
   compactPercent: { minWidth: 62, textAlign: 'right' },
   compactGauge: { width: '28%' },
 }));
