@@ -5,10 +5,17 @@ import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AboutScreen } from './features/about/AboutScreen';
+import { LicensesScreen } from './features/about/LicensesScreen';
+import { BackupScreen } from './features/backup/BackupScreen';
 import { BoardListScreen } from './features/boards/BoardListScreen';
+import { PointBulkEditorScreen } from './features/points/PointBulkEditorScreen';
+import { PointEditorScreen } from './features/points/PointEditorScreen';
 import { ProScreen } from './features/pro/ProScreen';
 import { BoardEditorScreen } from './features/boards/BoardEditorScreen';
+import { CaptureScreen } from './features/capture/CaptureScreen';
 import { CompareScreen } from './features/compare/CompareScreen';
+import { PointImportScreen } from './features/import/PointImportScreen';
+import { SessionMapScreen } from './features/map/SessionMapScreen';
 import { SessionDetailScreen } from './features/sessions/SessionDetailScreen';
 import { SessionDetailsEditorScreen } from './features/sessions/SessionDetailsEditorScreen';
 import { SessionListScreen } from './features/sessions/SessionListScreen';
@@ -40,13 +47,20 @@ export function AppNavigator(): ReactElement {
       >
         <Stack.Screen name="BoardList" component={BoardListScreen} />
         <Stack.Screen name="SessionList" component={SessionListScreen} />
+        <Stack.Screen name="PointEditor" component={PointEditorScreen} />
+        <Stack.Screen name="Capture" component={CaptureScreen} />
         <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
         <Stack.Screen name="SessionReadings" component={SessionReadingsScreen} />
+        <Stack.Screen name="SessionMap" component={SessionMapScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Group screenOptions={modalOptions}>
           <Stack.Screen name="BoardEditor" component={BoardEditorScreen} />
+          <Stack.Screen name="PointBulkEditor" component={PointBulkEditorScreen} />
           <Stack.Screen name="SessionDetailsEditor" component={SessionDetailsEditorScreen} />
+          <Stack.Screen name="PointImport" component={PointImportScreen} />
           <Stack.Screen name="Pro" component={ProScreen} />
         </Stack.Group>
       </Stack.Navigator>

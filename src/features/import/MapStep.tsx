@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { BoardMap } from '../../components/board-map/BoardMap';
+import type { MapDot } from '../../components/board-map/map-dots';
+import { SideSelector } from '../../components/board-map/SideSelector';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { useHardwareBack } from '../../components/use-hardware-back';
+import type { Side } from '../../domain/types';
+import { createThemedStyles } from '../../theme/use-theme';
+import { formatOutline } from '../sessions/BoardSummary';
+import { ChoiceField } from './ChoiceField';
+import type { ImportDraft } from './use-import-draft';
+
+interface MapStepProps {
+  draft: ImportDraft;
+  dots: MapDot[];
+  onDone: () => void;
+}
+
+const UNIT_SEGMENTS = [
+  { value: 'mm', label: 'mm' },
+  { value: 'cm', label: 'cm' },
+  { value: 'mil', label: 'mil' },
+  { value: 'in', label: 'inch' },
+] as const;
+const SIDE_SEGMENTS = [
+  { value: 'top', label: 'Top side' },
+  { value: 'bottom', label: 'Bottom side' },
+] as const;
+const FLIP_SEGMENTS = [
+  { value: 'asWritten', label: 'As in the file' },
+  { value: 'flipped', label: 'Flipped' },
+] as const;
+
+export function MapStep({ draft, dots, onDone }: MapStepProps): ReactElement {
+  const styles = useStyles();
+  const { options, request, setOptions } = draft;
+  const points = dots.map(({ point }) => point);
+  const isTopEmpty = points.length > 0 && points.every((point) => point.side === 'bottom');
+  const [chosenSide, setChosenSide] = useState<Side | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const side = chosenSide ?? (isTopEmpty ? 'bottom' : 'top');
+  useHardwareBack(onDone);
+  return (
+    <Screen
+      title="Map"
+      subtitle={formatOutline(draft.outline)}
+      frame="modal"
+      onBack={onDone}
+      footer={<Button label="Done" onPress={onDone} />}
+    >
+      <View style={styles.mapArea}>
+        <BoardMap
+          outline={draft.outline}
+          dots={dots}
+          side={side}
+          selectedId={selectedId}
+          onSelect={setSelectedId}
+          hasRulers
+          style={styles.map}
+        />
+        <SideSelector points={points} side={side} onChange={setChosenSide} />
+      </View>
+      <ScrollView style={styles.settings} contentContainerStyle={styles.settingsContent}>
+        <ChoiceField
+          label="Length unit"
+          hint={
+            options.lengthUnit === null
+              ? 'The file names no unit. Check the size of the outline.'
+              : undefined
+          }
+          segments={UNIT_SEGMENTS}
+          value={options.lengthUnit ?? 'mm'}
+          onChange={(lengthUnit) => {
+            setOptions({ ...options, lengthUnit });
+          }}
+        />
+        {options.columns.side === undefined && (
+          <ChoiceField
+            label="This file lists the"
+            segments={SIDE_SEGMENTS}
+            value={options.defaultSide ?? 'top'}
+            onChange={(defaultSide) => {
+              setOptions({ ...options, defaultSide });
+              setChosenSide(null);
+            }}
+          />
+        )}
+        {request.parts.some((part) => part.side === 'bottom') && (
+          <ChoiceField
+            label="X of the bottom side"
+            hint="Flip it if the bottom is mirrored or off the board."
+            segments={FLIP_SEGMENTS}
+            value={request.flipsBottomX ? 'flipped' : 'asWritten'}
+            onChange={(value) => {
+              draft.setChoices({ flipsBottomX: value === 'flipped' });
+              setChosenSide('bottom');
+            }}
+          />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  mapArea: {
+    flex: 1,
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  map: { flex: 1 },
+  settings: { flexGrow: 0, maxHeight: '45%' },
+  settingsContent: { gap: 16, padding: 16 },
+}));

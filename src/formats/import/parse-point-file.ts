@@ -1,0 +1,89 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { detect } from 'chardet';
+import type { PointTable, ReadOptions } from './point-table';
+import { readNetlist } from './read-netlist';
+import { detectReadOptions, readRows } from './read-rows';
+import type { ReadRowsResult } from './read-rows';
+import { readTable } from './read-table';
+
+export type FileRefusalReason =
+  'empty' | 'workbook' | 'picture' | 'design' | 'json' | 'notText' | 'notTable' | 'noRows';
+
+export interface PointFile {
+  table: PointTable;
+  options: ReadOptions;
+}
+
+export type ParsedPointFile =
+  | ({ kind: 'parsed' } & PointFile & ReadRowsResult)
+  /** No column is known to hold designators, so the user has to choose one. */
+  | ({ kind: 'designatorColumnRequired' } & PointFile)
+  | { kind: 'refused'; reason: FileRefusalReason };
+
+/** Detection costs about 13 ms per kB on Hermes. */
+const DETECTION_BYTE_COUNT = 100_000;
+const SIGNATURE_BYTE_COUNT = 16;
+/** Matched against the first bytes in hexadecimal. */
+const SIGNATURES: [FileRefusalReason, RegExp][] = [
+  // ZIP (.xlsx, .ods, .numbers) and OLE (.xls).
+  ['workbook', /^(504b0304|d0cf11e0)/],
+  // PNG, JPEG, GIF, PDF, TIFF, WebP and HEIC.
+  ['picture', /^(89504e47|ffd8ff|47494638|25504446|49492a00|4d4d002a|52494646|.{8}66747970)/],
+];
+const TEXT_SIGNATURES: [FileRefusalReason, RegExp][] = [
+  // KiCad, XML (Eagle, IPC-2581), Gerber and Excellon.
+  ['design', /^(\(kicad_|\(export|<\?xml|G04|%FS|%TF|M48\n)/],
+  ['json', /^(\{\s*"|\[\s*\{)/],
+];
+/** Control characters other than tab and line feed, and zero-width spaces. */
+const INVISIBLE_PATTERN = /[^\P{Cc}\t\n]|[\u200B\uFEFF]/gu;
+/** Text has a stray control character at most; random bytes have about 20 %. */
+const MAX_INVISIBLE_SHARE = 0.05;
+
+/** Recognizes the format from the content. `fileName` only tells the side of a one-sided file. */
+export function parsePointFile(bytes: Uint8Array, fileName: string): ParsedPointFile {
+  const signature = [...bytes.subarray(0, SIGNATURE_BYTE_COUNT)]
+    .map((byte) => byte.toString(16).padStart(2, '0'))
+    .join('');
+  const binaryReason = findRefusal(SIGNATURES, signature);
+  if (binaryReason) return createRefusal(binaryReason);
+
+  const decoded = decodeText(bytes)?.replace(/\r\n?/g, '\n');
+  if (decoded === undefined) return createRefusal('notText');
+  const text = decoded.replace(INVISIBLE_PATTERN, '');
+  if (text.length < decoded.length * (1 - MAX_INVISIBLE_SHARE)) return createRefusal('notText');
+  if (text.trim() === '') return createRefusal('empty');
+  const textReason = findRefusal(TEXT_SIGNATURES, text.trimStart());
+  if (textReason) return createRefusal(textReason);
+
+  const table = readNetlist(text) ?? readTable(text);
+  if (!table) return createRefusal('notTable');
+  if (table.rows.length === 0) return createRefusal('noRows');
+  const options = detectReadOptions(table, fileName);
+  if (options.columns.refDes === undefined) {
+    return { kind: 'designatorColumnRequired', table, options };
+  }
+  return { kind: 'parsed', table, options, ...readRows(table, options) };
+}
+
+/** Returns null when the detected encoding is one that `TextDecoder` rejects, such as UTF-32. */
+function decodeText(bytes: Uint8Array): string | null {
+  try {
+    const encoding = detect(bytes.subarray(0, DETECTION_BYTE_COUNT));
+    return new TextDecoder(encoding ?? undefined).decode(bytes);
+  } catch (error) {
+    if (error instanceof RangeError) return null;
+    throw error;
+  }
+}
+
+function findRefusal(
+  signatures: [FileRefusalReason, RegExp][],
+  text: string,
+): FileRefusalReason | undefined {
+  return signatures.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+function createRefusal(reason: FileRefusalReason): ParsedPointFile {
+  return { kind: 'refused', reason };
+}
