@@ -36,16 +36,20 @@ export async function loadFontSet(userTexts: string[], host: ReportHost): Promis
       break;
     fonts.set(name, await loadFont(name, host));
   }
-  return new FontSet(fonts);
+  const fontSet = new FontSet(fonts);
+  // fontkit parses a font's tables on first use. This spreads that work over separate steps.
+  for (const name of TEXT_FONT_NAMES) {
+    fontSet.shapeText(' ', name);
+    await host.yieldIfDue();
+  }
+  return fontSet;
 }
 
 async function loadFont(name: ReportFontName, host: ReportHost): Promise<Font> {
   const font = create(await host.loadFont(name));
   if (font.type !== 'TTF') throw new Error(`Font "${name}" has type ${font.type}, expected TTF`);
   await host.yieldIfDue();
-  // fontkit parses its glyph tables on first use. Here that happens between two yields.
-  font.glyphForCodePoint(getCodePoint(' '));
-  await host.yieldIfDue();
+
   return font;
 }
 

@@ -1,8 +1,7 @@
 import { PDFString } from '@cantoo/pdf-lib';
 import type { PDFContext, PDFRef } from '@cantoo/pdf-lib';
 import type { Font, Subset } from 'fontkit/core';
-import { registerStream } from './pdf-streams';
-import type { YieldIfDue } from './report-input';
+import { registerStream } from './byte-stream';
 
 export interface Glyph {
   /** The resource name of the subset that holds the glyph. */
@@ -53,7 +52,7 @@ export class FontSubset {
     return glyph;
   }
 
-  async embed(context: PDFContext, yieldIfDue: YieldIfDue): Promise<PDFRef> {
+  embed(context: PDFContext): PDFRef {
     const { font, entries } = this;
     const scale = GLYPH_UNITS_PER_EM / font.unitsPerEm;
     const { minX, minY, maxX, maxY } = font.bbox;
@@ -69,7 +68,7 @@ export class FontSubset {
       Descent: font.descent * scale,
       CapHeight: font.capHeight * scale,
       StemV: 0,
-      FontFile2: await registerStream(context, this.subset.encode(), {}, yieldIfDue),
+      FontFile2: registerStream(context, this.subset.encode()),
     });
     const cidFont = context.obj({
       Type: 'Font',
@@ -80,7 +79,7 @@ export class FontSubset {
         Ordering: PDFString.of('Identity'),
         Supplement: 0,
       },
-      CIDToGIDMap: context.register(context.stream(Uint8Array.from([0, 0, ...glyphIds]))),
+      CIDToGIDMap: registerStream(context, Uint8Array.from([0, 0, ...glyphIds])),
       FontDescriptor: context.register(descriptor),
       W: [1, entries.map(({ glyph }) => glyph.width * GLYPH_UNITS_PER_EM)],
     });
@@ -91,7 +90,7 @@ export class FontSubset {
         BaseFont: fontName,
         Encoding: 'Identity-H',
         DescendantFonts: [context.register(cidFont)],
-        ToUnicode: context.register(context.stream(this.createUnicodeMap())),
+        ToUnicode: registerStream(context, this.createUnicodeMap()),
       }),
     );
   }

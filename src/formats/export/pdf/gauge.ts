@@ -1,4 +1,4 @@
-import { createGaugeScale } from '../../../components/readings/gauge-scale';
+import { createGaugeScale } from '../../../domain/gauge-scale';
 import type { MeasuredPoint } from '../../../domain/measured-points';
 import type { Result } from '../../../domain/types';
 import type { PageCanvas } from './page-canvas';

@@ -16,7 +16,9 @@ interface Property {
 
 const TITLE_STYLE: TextStyle = { font: 'semiBold', size: 20, color: COLORS.text, tracking: -0.45 };
 const LONG_TITLE_STYLE: TextStyle = { ...TITLE_STYLE, size: 15, tracking: -0.25 };
-const LONG_TITLE_LINE_HEIGHT = 19;
+const SMALL_TITLE_STYLE: TextStyle = { ...TITLE_STYLE, size: 10, tracking: 0 };
+const TITLE_LINE_HEIGHT_RATIO = 1.27;
+const MAX_LONG_TITLE_LINE_COUNT = 5;
 const COUNT_LABEL_STYLE: TextStyle = { font: 'regular', size: 9.5, color: COLORS.textSecondary };
 const PROPERTY_STYLE: TextStyle = { font: 'medium', size: 8.7, color: COLORS.text };
 const SERIAL_NUMBER_STYLE: TextStyle = { ...PROPERTY_STYLE, font: 'mono' };
@@ -52,9 +54,11 @@ function drawTitle(flow: PageFlow, session: Session, widthBesideCounts: number):
     page.drawText(session.title, separatorEnd, flow.y, TITLE_STYLE);
     return;
   }
-  wrapText(fonts, title, LONG_TITLE_STYLE, widthBesideCounts).forEach((line, index) => {
-    if (index > 0) flow.y += LONG_TITLE_LINE_HEIGHT;
-    page.drawText(line, CONTENT_LEFT, flow.y, LONG_TITLE_STYLE);
+  const lineCount = wrapText(fonts, title, LONG_TITLE_STYLE, widthBesideCounts).length;
+  const style = lineCount > MAX_LONG_TITLE_LINE_COUNT ? SMALL_TITLE_STYLE : LONG_TITLE_STYLE;
+  wrapText(fonts, title, style, widthBesideCounts).forEach((line, index) => {
+    if (index > 0) flow.y += style.size * TITLE_LINE_HEIGHT_RATIO;
+    page.drawText(line, CONTENT_LEFT, flow.y, style);
   });
 }
 
@@ -121,17 +125,21 @@ function drawProperties(flow: PageFlow, properties: Property[]): void {
 }
 
 function drawPropertyRow(flow: PageFlow, row: Property[], widths: number[], gap: number): void {
-  const labelBaseline = flow.y + 16.5;
-  let x = CONTENT_LEFT;
-  row.forEach(({ label, value, style }, index) => {
+  const cells = row.map(({ label, value, style }, index) => {
     const width = widths[index] ?? 0;
-    flow.page.drawText(label, x, labelBaseline, STYLES.caption);
-    let baseline = labelBaseline + 1;
-    for (const line of wrapText(flow.fonts, value, style, width)) {
-      baseline += PROPERTY_LINE_HEIGHT;
-      flow.page.drawText(line, x, baseline, style);
-    }
-    flow.y = Math.max(flow.y, baseline);
-    x += width + gap;
+    return { label, style, width, lines: wrapText(flow.fonts, value, style, width) };
   });
+  const labelHeight = 17.5;
+  const lineCount = Math.max(...cells.map(({ lines }) => lines.length));
+  const height = labelHeight + lineCount * PROPERTY_LINE_HEIGHT;
+  flow.startBlock(0, height);
+  let x = CONTENT_LEFT;
+  for (const { label, style, width, lines } of cells) {
+    flow.page.drawText(label, x, flow.y + labelHeight - 1, STYLES.caption);
+    for (const [index, line] of lines.entries()) {
+      flow.page.drawText(line, x, flow.y + labelHeight + (index + 1) * PROPERTY_LINE_HEIGHT, style);
+    }
+    x += width + gap;
+  }
+  flow.y += height;
 }

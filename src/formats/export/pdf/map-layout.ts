@@ -55,6 +55,10 @@ const LABEL_DIRECTIONS = [
   [-0.6, 1],
   [0.6, -1],
   [-0.6, -1],
+  [1, 1],
+  [-1, 1],
+  [1, -1],
+  [-1, -1],
 ] as const;
 
 /** Fits the outline into `maxSize`, to scale. The bottom side is mirrored, as seen from below. */
@@ -75,7 +79,7 @@ export async function layOutMap(
   const labelSize = roundLength(2.5 + 0.4 * dotSize);
   const labelStyle: TextStyle = { font: 'mono', size: labelSize, color: COLORS.text };
 
-  const grid = new LabelGrid(inflateRect({ x: 0, y: 0, width, height }, MAP_OVERHANG));
+  const grid = createLabelGrid(width, height, maxSize.width);
   for (const { x, y } of dots) {
     grid.occupy(inflateRect({ x, y, width: 0, height: 0 }, dotSize / 2));
   }
@@ -95,6 +99,16 @@ function createDots(points: MeasuredPoint[], side: Side, width: number, height: 
     return { refDes, status: getStatus(measured), x: drawnX, y: y * height, label: null };
   });
   return dots.sort((left, right) => STATUS_RANKS[left.status] - STATUS_RANKS[right.status]);
+}
+
+/** Labels may use the space beside a narrow board, but may not cross its outline. */
+function createLabelGrid(width: number, height: number, availableWidth: number): LabelGrid {
+  const grid = new LabelGrid(
+    inflateRect({ x: 0, y: 0, width: availableWidth, height }, MAP_OVERHANG),
+  );
+  for (const y of [0, height]) grid.occupy(inflateRect({ x: 0, y, width, height: 0 }, 0.5));
+  for (const x of [0, width]) grid.occupy(inflateRect({ x, y: 0, width: 0, height }, 0.5));
+  return grid;
 }
 
 function placeLabel(

@@ -7,7 +7,7 @@ import type { MapLayout } from './map-layout';
 import type { PageCanvas } from './page-canvas';
 import type { PageFlow } from './page-flow';
 import { createLinePath, createRoundedRectPath } from './paths';
-import { COLORS, CONTENT_LEFT, CONTENT_WIDTH } from './report-theme';
+import { COLORS, CONTENT_BOTTOM, CONTENT_LEFT, CONTENT_WIDTH } from './report-theme';
 import type { TextStyle } from './report-theme';
 
 const SIDES: Side[] = ['top', 'bottom'];
@@ -23,11 +23,13 @@ const CAPTION_HEIGHT = 6 + MAP_OVERHANG;
 const RULER_HEIGHT = 6 + MAP_OVERHANG;
 const MAP_GAP = 14;
 const COMPACT_SIZE = { width: (CONTENT_WIDTH - MAP_GAP) / 2, height: 153 };
-const LARGE_SIZE = { width: CONTENT_WIDTH, height: 560 };
+const LARGE_SIZE = { width: CONTENT_WIDTH, height: 520 };
+const MIN_SHRINK_RATIO = 0.85;
 /** On one side. Above it, a compact map is too crowded to read even if its labels fit. */
 const MAX_COMPACT_POINT_COUNT = 50;
 const GRID_STEPS_MM = [1, 2, 5, 10, 20, 50, 100, 200];
 const MIN_GRID_SPACING = 20;
+const NO_BREAK_SPACE = '\u00A0';
 
 /** Draws the sides that have points: next to each other if every label fits, or else enlarged. */
 export async function drawMaps(
@@ -47,7 +49,8 @@ export async function drawMaps(
     drawCompactMaps(flow, outline, compactLayouts);
   } else {
     for (const side of sides) {
-      await drawLargeMap(flow, outline, await layOutMap(flow, outline, side, points, LARGE_SIZE));
+      const layout = await layOutMap(flow, outline, side, points, getLargeSize(flow, outline));
+      await drawLargeMap(flow, outline, layout);
     }
   }
   const unplacedNames = points.flatMap(({ point }) => (point.x === null ? point.refDes : []));
@@ -80,10 +83,20 @@ function drawCompactMaps(flow: PageFlow, outline: Outline, layouts: MapLayout[])
   flow.y += height;
 }
 
+/** Shrinks a map slightly if it then fits on the current page. */
+function getLargeSize({ y }: PageFlow, outline: Outline): typeof LARGE_SIZE {
+  const aspectRatio = outline.outlineWidth / outline.outlineHeight;
+  const fullHeight = Math.min(LARGE_SIZE.height, LARGE_SIZE.width / aspectRatio);
+  const freeHeight = Math.floor(CONTENT_BOTTOM - y - MAP_GAP - CAPTION_HEIGHT - RULER_HEIGHT);
+  return freeHeight >= fullHeight * MIN_SHRINK_RATIO
+    ? { ...LARGE_SIZE, height: Math.min(fullHeight, freeHeight) }
+    : LARGE_SIZE;
+}
+
 /** Adds rulers, and lists the position of each point whose label did not fit. */
 async function drawLargeMap(flow: PageFlow, outline: Outline, layout: MapLayout): Promise<void> {
   const { width, height, pointsPerMm, dots } = layout;
-  flow.startBlock(14, CAPTION_HEIGHT + height + RULER_HEIGHT);
+  flow.startBlock(MAP_GAP, CAPTION_HEIGHT + height + RULER_HEIGHT);
   const top = flow.y + CAPTION_HEIGHT;
   await flow.yieldIfDue();
   drawMap(flow.page, outline, layout, CONTENT_LEFT, top);
@@ -102,15 +115,16 @@ async function drawLargeMap(flow: PageFlow, outline: Outline, layout: MapLayout)
   }
 
   await flow.yieldIfDue();
-  // No-break spaces keep each entry on one line.
+
   const entries = dots
     .filter(({ label }) => !label)
     .sort((left, right) => compareDesignators(left.refDes, right.refDes))
     .map(({ refDes, x, y }) => {
       const position = [x, y].map((offset) => (offset / pointsPerMm).toFixed(1));
-      return `${refDes}\u00A0(${position.join(',\u00A0')})`;
+      return `${refDes}${NO_BREAK_SPACE}(${position.join(`,${NO_BREAK_SPACE}`)})`;
     });
-  if (entries.length > 0) await flow.drawParagraph('Unlabelled, in mm', entries.join('   '));
+  if (entries.length > 0)
+    await flow.drawParagraph('Unlabelled points (x, y in mm)', entries.join('   '));
 }
 
 function drawMap(

@@ -1,8 +1,8 @@
 import { PDFDocument, PDFHexString, PDFName, PDFString } from '@cantoo/pdf-lib';
 import type { PDFRef } from '@cantoo/pdf-lib';
+import { registerStream } from './byte-stream';
 import type { PageFlow } from './page-flow';
-import { registerStream } from './pdf-streams';
-import type { YieldIfDue } from './report-input';
+
 import { PAGE_HEIGHT, PAGE_WIDTH } from './report-theme';
 import { SYMBOLS, SYMBOL_SIZE } from './symbols';
 
@@ -13,7 +13,7 @@ interface PdfProperties {
 }
 
 /** pdf-lib yields after serializing this many objects. */
-const OBJECTS_PER_TICK = 100;
+const OBJECTS_PER_TICK = 200;
 const ROUND_CAPS_AND_JOINS = '1 J 1 j ';
 
 /** Serializes the pages of `flow`, with their fonts and the attachment. */
@@ -26,14 +26,13 @@ export async function writePdfFile(flow: PageFlow, properties: PdfProperties): P
 
   const resources = await registerResources(document, flow);
   for (const canvas of flow.pages) {
+    await flow.yieldIfDue();
+
     const { node } = document.addPage([PAGE_WIDTH, PAGE_HEIGHT]);
     node.set(PDFName.of('Resources'), resources);
-    node.set(
-      PDFName.of('Contents'),
-      await registerStream(document.context, canvas.getContents(), {}, flow.yieldIfDue),
-    );
+    node.set(PDFName.of('Contents'), registerStream(document.context, canvas.getContents()));
   }
-  await attachJson(document, properties.attachment, flow.yieldIfDue);
+  attachJson(document, properties.attachment);
   await flow.yieldIfDue();
   return document.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_TICK });
 }
@@ -45,22 +44,21 @@ async function registerResources(
   const fontRefs: Record<string, PDFRef> = {};
   for (const subset of fonts.subsets) {
     await yieldIfDue();
-    fontRefs[subset.name] = await subset.embed(context, yieldIfDue);
+    fontRefs[subset.name] = subset.embed(context);
   }
   const symbolRefs: Record<string, PDFRef> = {};
   const form = { Type: 'XObject', Subtype: 'Form', BBox: [0, 0, SYMBOL_SIZE, SYMBOL_SIZE] };
   for (const [name, operators] of Object.entries(SYMBOLS)) {
-    symbolRefs[name] = context.register(context.stream(ROUND_CAPS_AND_JOINS + operators, form));
+    symbolRefs[name] = registerStream(context, ROUND_CAPS_AND_JOINS + operators, form);
   }
   return context.register(context.obj({ Font: fontRefs, XObject: symbolRefs }));
 }
 
-/** `PDFDocument.attach` compresses without yielding, and does not escape the file name. */
-async function attachJson(
+/** `PDFDocument.attach` always compresses, and does not escape the file name. */
+function attachJson(
   { context, catalog }: PDFDocument,
   { name, json }: PdfProperties['attachment'],
-  yieldIfDue: YieldIfDue,
-): Promise<void> {
+): void {
   const bytes = new TextEncoder().encode(json);
   const dictionary = {
     Type: 'EmbeddedFile',
@@ -73,7 +71,7 @@ async function attachJson(
       Type: 'Filespec',
       F: asciiName,
       UF: PDFHexString.fromText(name),
-      EF: { F: await registerStream(context, bytes, dictionary, yieldIfDue) },
+      EF: { F: registerStream(context, bytes, dictionary) },
       AFRelationship: 'Source',
     }),
   );

@@ -4,7 +4,7 @@ import { getBounds } from '../../../domain/limits';
 import type { MeasuredPoint } from '../../../domain/measured-points';
 import { formatLimits, formatMargin } from '../../../domain/reading-format';
 import { formatCount } from '../../../domain/text';
-import type { Limits } from '../../../domain/types';
+import type { TestPoint } from '../../../domain/types';
 import { createGaugePainter } from './gauge';
 import type { PageFlow } from './page-flow';
 import {
@@ -19,6 +19,8 @@ import { STYLES } from './report-theme';
 import { drawTable } from './table';
 import type { Row } from './table';
 import type { Cell, Column } from './table-columns';
+
+const MAX_INLINE_INSTRUCTION_LENGTH = 12;
 
 const EXPECTED_COLUMN: Column = { title: 'EXPECTED', kind: 'text', grow: 0.5 };
 
@@ -88,7 +90,7 @@ function createResultRow({ current, baselineValue }: ComparedPoint): Row {
       createResultCell(current),
     ],
     details: [
-      { label: 'Instruction', text: point.instruction },
+      { label: 'Instruction', text: hasInlineInstruction(point) ? '' : point.instruction },
       { label: 'Note', text: reading?.note ?? '' },
     ],
     isFailed: result === 'fail',
@@ -96,9 +98,16 @@ function createResultRow({ current, baselineValue }: ComparedPoint): Row {
   };
 }
 
-/** Adds the optional nominal of a range or of a record-only point, which `formatLimits` omits. */
-function createExpectedCell(limits: Limits): Cell {
-  const { nominal, tolValue } = limits;
-  const suffix = nominal !== null && tolValue === null ? `, nom. ${formatDecimal(nominal)}` : '';
-  return { text: formatLimits(limits) + suffix, style: STYLES.cell };
+function createExpectedCell(point: TestPoint): Cell {
+  const { nominal, tolValue, instruction } = point;
+  const parts = [formatLimits(point)];
+  // `formatLimits` omits the optional nominal of a range and of a record-only point.
+  if (nominal !== null && tolValue === null) parts.push(`nom. ${formatDecimal(nominal)}`);
+  if (hasInlineInstruction(point)) parts.push(instruction);
+  return { text: parts.join(', '), style: STYLES.cell };
+}
+
+/** A condition such as "Unpowered" follows the limits, instead of taking a line of its own. */
+function hasInlineInstruction({ instruction }: TestPoint): boolean {
+  return instruction !== '' && instruction.length <= MAX_INLINE_INSTRUCTION_LENGTH;
 }

@@ -24,13 +24,12 @@ export async function renderReport(input: ReportInput, host: ReportHost): Promis
   });
   await drawSections(flow, input);
   await drawFooters(flow);
+  const json = formatSessionJson(content, exportTime);
+  await host.yieldIfDue();
   return writePdfFile(flow, {
     title: formatReportTitle(session),
     creationTime: exportTime,
-    attachment: {
-      name: createExportFileName(session, 'json', exportTime),
-      json: formatSessionJson(content, exportTime),
-    },
+    attachment: { name: createExportFileName(session, 'json', exportTime), json },
   });
 }
 
@@ -45,6 +44,7 @@ async function drawSections(flow: PageFlow, input: ReportInput): Promise<void> {
   await flow.yieldIfDue();
 
   drawHeading(flow, session, countResults(measuredPoints));
+  await flow.yieldIfDue();
   await drawFailureTable(flow, points);
   await drawMaps(flow, session.boardSnapshot, measuredPoints);
   await drawResultTable(flow, points);
