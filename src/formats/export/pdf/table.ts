@@ -171,10 +171,12 @@ async function drawRow(
 
 /** Names the row whose remaining lines follow. */
 function drawContinuationLabel(flow: PageFlow, { cells }: Row): void {
-  const baseline = flow.y + ROW_PADDING + BASELINE_OFFSET;
-  const nameEnd = flow.page.drawText(cells[0]?.text ?? '', CONTENT_LEFT, baseline, STYLES.value);
-  flow.page.drawText(' continued', nameEnd, baseline, STYLES.caption);
-  flow.y += ROW_PADDING + LINE_HEIGHT;
+  const label = `${cells[0]?.text ?? ''} continued`;
+  flow.y += ROW_PADDING;
+  for (const line of wrapText(flow.fonts, label, STYLES.value, CONTENT_WIDTH)) {
+    flow.page.drawText(line, CONTENT_LEFT, flow.y + BASELINE_OFFSET, STYLES.value);
+    flow.y += LINE_HEIGHT;
+  }
 }
 
 function drawGraphics({ page, y }: PageFlow, columns: ColumnLayout[], row: Row): void {
