@@ -1,9 +1,11 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Sha256 } from '../src/domain/checksum';
+import { getDecimalSeparator } from '../src/services/decimal-separator';
 import { openOpSqliteConnection } from '../src/services/op-sqlite-connection';
 import type { Services } from '../src/services/services';
 import { browserFiles } from './browser-files';
+import { createBrowserPurchaseStore } from './browser-purchase-store';
 
 export function createBrowserServices(): Services {
   return {
@@ -11,8 +13,9 @@ export function createBrowserServices(): Services {
     createSha256,
     createId: () => crypto.randomUUID(),
     getCurrentTime: () => new Date(),
-    decimalSeparator: (1.5).toLocaleString().includes(',') ? ',' : '.',
+    decimalSeparator: getDecimalSeparator(),
     files: browserFiles,
+    purchaseStore: createBrowserPurchaseStore(),
     // A development machine manages its own display.
     setKeepAwake: () => undefined,
     copyText: (text) => void navigator.clipboard.writeText(text),

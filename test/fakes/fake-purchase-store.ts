@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { estimateExpiry, isSubscription } from '../../src/domain/entitlement';
 import type { Entitlement, OwnedProduct, ProductId } from '../../src/domain/entitlement';
 import type {
@@ -37,6 +38,11 @@ export class FakePurchaseStore implements PurchaseStore {
     return resumeResponses;
   }
 
+  /** Answers new calls at once. Calls that are already paused stay paused. */
+  stopPausing() {
+    this.responseGate = Promise.resolve();
+  }
+
   /** Adds a paid product to the account without telling the app, as another device would. */
   addOwnedProduct(productId: ProductId) {
     const now = this.getCurrentTime();
@@ -60,12 +66,12 @@ export class FakePurchaseStore implements PurchaseStore {
   }
 
   async fetchProducts() {
-    await this.responseGate;
+    await this.waitForResponse();
     return this.isReachable ? this.products : [];
   }
 
   async purchase(productId: ProductId): Promise<PurchaseOutcome> {
-    await this.responseGate;
+    await this.waitForResponse();
     const kind = this.isReachable ? this.purchaseOutcome : 'unreachable';
     return kind === 'purchased'
       ? { kind, transaction: this.createTransaction(productId) }
@@ -73,14 +79,14 @@ export class FakePurchaseStore implements PurchaseStore {
   }
 
   async restorePurchases() {
-    await this.responseGate;
+    await this.waitForResponse();
     return this.isReachable ? this.restoreOutcome : 'unreachable';
   }
 
   async queryOwnership(cached: Entitlement | null): Promise<Ownership> {
     this.queryCount += 1;
     const products = this.ownedProducts;
-    await this.responseGate;
+    await this.waitForResponse();
     // As on iOS, an empty list does not revoke a lifetime purchase, so a seeded one stays Pro.
     const isInconclusive = products.length === 0 && cached?.productId === 'pro_lifetime';
     if (!this.isReachable || isInconclusive) return { kind: 'unreachable' };
@@ -94,6 +100,12 @@ export class FakePurchaseStore implements PurchaseStore {
 
   async manageSubscription(productId: ProductId | null) {
     this.onManageSubscription(productId);
+  }
+
+  /** A native module answers in a later task, never in a microtask. */
+  private async waitForResponse() {
+    await this.responseGate;
+    await yieldToEventLoop();
   }
 
   private createTransaction(productId: ProductId): StoreTransaction {

@@ -9,6 +9,7 @@ import type { SqlValue } from '../../src/services/sql-connection';
 import { openDatabase } from '../../src/storage/database';
 import type { Database } from '../../src/storage/database';
 import { FakeFiles } from '../fakes/fake-files';
+import { FakePurchaseStore } from '../fakes/fake-purchase-store';
 import { openLibsqlConnection } from './libsql-connection';
 
 export function createSha256(): Sha256 {
@@ -24,11 +25,12 @@ export class TestDevice {
   readonly directory = mkdtempSync(path.join(tmpdir(), 'bench-record-'));
   readonly databasePath = path.join(this.directory, 'bench-record.sqlite');
   readonly files = new FakeFiles();
+  readonly purchaseStore = new FakePurchaseStore(() => this.currentTime);
   currentTime = new Date('2027-01-08T14:32:00.000Z');
   isKeptAwake = false;
   clipboardText = '';
-  /** Called before each SQL statement of the app. Throw from it to inject a storage failure. */
-  beforeStatement: (sql: string) => void = () => undefined;
+  /** Awaited before each SQL statement of the app. Throw from it to inject a storage failure. */
+  beforeStatement: (sql: string) => unknown = () => undefined;
   private readonly deviceIndex = deviceCount++;
   private idCount = 0;
   private databases: Database[] = [];
@@ -38,7 +40,7 @@ export class TestDevice {
       const connection = openLibsqlConnection(this.databasePath);
       return {
         execute: async (sql, parameters) => {
-          this.beforeStatement(sql);
+          await this.beforeStatement(sql);
           return connection.execute(sql, parameters);
         },
         close: () => connection.close(),
@@ -49,6 +51,7 @@ export class TestDevice {
     getCurrentTime: () => this.currentTime,
     decimalSeparator: '.',
     files: this.files,
+    purchaseStore: this.purchaseStore,
     setKeepAwake: (isEnabled) => void (this.isKeptAwake = isEnabled),
     copyText: (text) => void (this.clipboardText = text),
   };

@@ -1,17 +1,26 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../theme/use-theme';
 import { summarizePlan } from './plan-text';
 import type { Plan } from './plan-text';
 import { ProIllustration } from './ProIllustration';
 
-export function ProHero({ plan }: { plan: Plan }): ReactElement {
+interface ProHeroProps {
+  plan: Plan;
+  hasBannerAbove: boolean;
+}
+
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 720;
+
+export function ProHero({ plan, hasBannerAbove }: ProHeroProps): ReactElement {
   const styles = useStyles();
+  // The illustration is dropped where it would push a price out of view.
+  const isTall = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const { title, planName, detail } = summarizePlan(plan);
   return (
     <View style={styles.hero}>
-      <ProIllustration />
+      {isTall && !hasBannerAbove && <ProIllustration />}
       <View style={styles.texts}>
         <Text role="heading" variant="display">
           {title}
@@ -30,9 +39,9 @@ export function ProHero({ plan }: { plan: Plan }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   hero: {
-    gap: 20,
+    gap: 16,
     paddingHorizontal: 16,
-    paddingVertical: 20,
+    paddingVertical: 18,
     borderBottomWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.background,

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -26,13 +26,18 @@ export function ProScreen({ navigation, route }: RouteProps<'Pro'>): ReactElemen
   const preferredId = chosenId ?? plan.productId ?? 'pro_yearly';
   const selected = products?.find(({ id }) => id === preferredId) ?? products?.[0];
   const hasLifetime = plan.productId === 'pro_lifetime';
-  const isRenewing = Boolean(plan.subscription?.renewalProductId);
+  const isPayingTwice = hasLifetime && Boolean(plan.subscription?.renewalProductId);
 
   const isFocused = useIsFocused();
   const shouldClose = route.params?.closesOnUnlock === true && plan.productId !== null && isFocused;
   useEffect(() => {
     if (shouldClose) navigation.goBack();
   }, [navigation, shouldClose]);
+
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (actions.notice) scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [actions.notice]);
 
   function closeScreen(): void {
     navigation.goBack();
@@ -82,17 +87,17 @@ export function ProScreen({ navigation, route }: RouteProps<'Pro'>): ReactElemen
       onBack={closeScreen}
       footer={renderFooter()}
     >
-      {actions.notice && <Banner {...actions.notice} />}
-      {hasLifetime && isRenewing && (
-        <Banner
-          tone="info"
-          title="Your subscription still renews"
-          message="Lifetime does not cancel it. Cancel it in the store so that you don’t pay twice."
-          action={{ label: 'Manage', onPress: actions.manageSubscription }}
-        />
-      )}
-      <ScrollView>
-        <ProHero plan={plan} />
+      <ScrollView ref={scrollView}>
+        {actions.notice && <Banner {...actions.notice} />}
+        {isPayingTwice && (
+          <Banner
+            tone="info"
+            title="Your subscription still renews"
+            message="Lifetime does not cancel it. Cancel it in the store so that you don’t pay twice."
+            action={{ label: 'Manage', onPress: actions.manageSubscription }}
+          />
+        )}
+        <ProHero plan={plan} hasBannerAbove={actions.notice !== null} />
         <View style={styles.content}>
           <ProBenefits />
           {!hasLifetime && (

@@ -8,7 +8,7 @@ export interface Plan {
   subscription: OwnedProduct | null;
 }
 
-export interface PlanSummary {
+interface PlanSummary {
   title: string;
   planName: string;
   /** Continues the sentence "You are on `planName`". */
@@ -70,7 +70,7 @@ function describeYearlyPrice({ price, currency }: StoreProduct): string {
   // `Intl.NumberFormat` throws unless `currency` has the form of an ISO 4217 code.
   if (price === null || !/^[A-Z]{3}$/.test(currency)) return 'Renews every year';
   const format = new Intl.NumberFormat(undefined, { style: 'currency', currency });
-  return `${format.format(price / 12)} a month, renews every year`;
+  return `${format.format(price / 12)} a month, renews yearly`;
 }
 
 export function getPurchaseLabel({ id, displayPrice }: StoreProduct, plan: Plan): string {

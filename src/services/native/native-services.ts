@@ -8,6 +8,8 @@ import { getDecimalSeparator } from '../decimal-separator';
 import { openOpSqliteConnection } from '../op-sqlite-connection';
 import type { Services } from '../services';
 import type { SqlConnection } from '../sql-connection';
+import { iapLibrary } from './iap-library';
+import { IapPurchaseStore } from './iap-purchase-store';
 import { createNativeOutputFile } from './output-files';
 import { pickNativeFile } from './picked-files';
 import { readNativeAsset } from './read-native-asset';
@@ -24,6 +26,11 @@ export function createNativeServices(): Services {
       createOutputFile: createNativeOutputFile,
       readAsset: readNativeAsset,
     },
+    purchaseStore: new IapPurchaseStore({
+      iap: iapLibrary,
+      platform: Platform.OS === 'ios' ? 'ios' : 'android',
+      getCurrentTime: () => new Date(),
+    }),
     setKeepAwake,
     copyText: (text) => {
       Clipboard.setString(text);
