@@ -34,13 +34,19 @@ const SHAPES: Record<StatusMark, (colors: Colors) => ReactElement> = {
   ),
   fail: (colors) => (
     <>
-      <Rect x={0.5} y={0.5} width={17} height={17} rx={4} fill={colors.fail} />
+      <Rect width={17} height={17} rx={4} transform="translate(0.5 0.5)" fill={colors.fail} />
       <Path d={CROSS_PATH} stroke={colors.surface} />
     </>
   ),
   noFailures: (colors) => (
     <>
-      <Rect x={0.5} y={0.5} width={17} height={17} rx={4} fill={colors.surfaceVariant} />
+      <Rect
+        width={17}
+        height={17}
+        rx={4}
+        transform="translate(0.5 0.5)"
+        fill={colors.surfaceVariant}
+      />
       <Path d={CROSS_PATH} stroke={colors.textTertiary} />
     </>
   ),

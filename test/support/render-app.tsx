@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import { App } from '../../src/App';
 import { openSeededDevice } from './seed';
 import type { Seed } from './seed';
+import type { TestDevice } from './test-device';
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
@@ -10,11 +11,15 @@ export const TABLET = { width: 1180, height: 820 };
 /** Starts the whole app on a new device that holds `seed`. `context` reads the same file. */
 export async function renderApp(seed: Seed = {}, windowSize = PHONE) {
   const opened = await openSeededDevice(seed);
+  await startApp(opened.device, windowSize);
+  return opened;
+}
+
+export async function startApp(device: TestDevice, windowSize = PHONE) {
   const dimensions = { ...windowSize, scale: 2, fontScale: 1 };
   Dimensions.set({ window: dimensions, screen: dimensions });
-  render(<App services={opened.device.services} />);
+  render(<App services={device.services} />);
   await screen.findByRole('button', { name: 'About' });
-  return opened;
 }
 
 /** Waits until the control is on the screen and enabled, then presses it. */
