@@ -6,9 +6,6 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { DatabaseBackupIcon, InfoIcon, PlusIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
-import { readBoardOverviews, readLatestSessions } from '../../storage/board-overviews';
-import type { BoardOverview } from '../../storage/board-overviews';
-import type { Database } from '../../storage/database';
 import { useLayout } from '../../theme/use-layout';
 import { useRequirePro } from '../pro/use-pro';
 import { useCommandContext } from '../shell/app-context';
@@ -16,17 +13,11 @@ import { QueryScreen } from '../shell/QueryScreen';
 import { useAppNavigation } from '../shell/routes';
 import { useAction } from '../shell/use-action';
 import { useQuery } from '../shell/use-query';
+import { readBoardList } from './board-list';
+import type { BoardListData } from './board-list';
 import { BoardRow, BoardTableHeader } from './BoardRow';
 import { ContinueBand, ContinuePane } from './ContinueMeasuring';
-import type { Draft } from './ContinueMeasuring';
 import { FirstRun } from './FirstRun';
-
-interface BoardListData {
-  overviews: BoardOverview[];
-  drafts: Draft[];
-}
-
-const MAX_DRAFT_COUNT = 6;
 
 export function BoardListScreen(): ReactElement {
   return (
@@ -34,16 +25,6 @@ export function BoardListScreen(): ReactElement {
       {(data) => <BoardList {...data} />}
     </QueryScreen>
   );
-}
-
-async function readBoardList(database: Database): Promise<BoardListData> {
-  const overviews = await readBoardOverviews(database);
-  const sessions = await readLatestSessions(database, { state: 'draft' }, MAX_DRAFT_COUNT);
-  const drafts = sessions.flatMap((session) => {
-    const board = overviews.find((overview) => overview.board.id === session.boardId)?.board;
-    return board ? [{ session, board }] : [];
-  });
-  return { overviews, drafts };
 }
 
 function BoardList({ overviews, drafts }: BoardListData): ReactElement {

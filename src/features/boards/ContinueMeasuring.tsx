@@ -12,19 +12,13 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatRelativeDate, formatTime } from '../../domain/date-format';
 import { getTotalCount } from '../../domain/measured-points';
-import type { SessionListItem } from '../../domain/session-summary';
-import type { Board } from '../../domain/types';
 import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { readBoardPreview } from '../sessions/board-sessions';
 import { useOpenSession } from '../sessions/use-open-session';
 import { useCommandContext } from '../shell/app-context';
 import { useQuery } from '../shell/use-query';
-
-export interface Draft {
-  session: SessionListItem;
-  board: Board;
-}
+import type { Draft } from './board-list';
 
 /** The latest draft, above the boards in a one-column layout. */
 export function ContinueBand({ draft: { session, board } }: { draft: Draft }): ReactElement {
