@@ -27,7 +27,7 @@ interface BoardMapProps {
   side: Side;
   selectedId?: string | null;
   onSelect?: (pointId: string) => void;
-  /** Lets a drag or a tap position the selected dot. The caller must move the dot in `dots`. */
+  /** Lets a drag or a tap position the selected dot. It fires on release. */
   onMoveSelected?: (position: Position) => void;
   hasRulers?: boolean;
   /** The board's name. The map writes it in a corner, with the side. */
@@ -57,7 +57,10 @@ export function BoardMap(props: BoardMapProps): ReactElement {
     () => createScene(dots, { side, selectedId, shifts, annotations }),
     [dots, side, selectedId, shifts, annotations],
   );
-  const { motion, isZoomed, resetViewport } = useMapMotion(frame, scene.selected);
+  const { motion, isZoomed, resetViewport, scheduleDragReset } = useMapMotion(
+    frame,
+    scene.selected,
+  );
 
   const handleTap = useCallback(
     (tap: Vector, projection: Projection) => {
@@ -71,12 +74,19 @@ export function BoardMap(props: BoardMapProps): ReactElement {
     },
     [dots, scene, side, selectedId, onSelect, onMoveSelected],
   );
+  const handleDrop = useCallback(
+    (position: Position) => {
+      onMoveSelected?.(position);
+      scheduleDragReset();
+    },
+    [onMoveSelected, scheduleDragReset],
+  );
   const gesture = useMapGestures({
     frame,
     motion,
     draggable: onMoveSelected ? scene.selected : null,
     onTap: handleTap,
-    onDrop: onMoveSelected,
+    onDrop: handleDrop,
   });
 
   const surface = (

@@ -65,8 +65,7 @@ export const BoardThumbnail = memo(function BoardThumbnail({
     <View aria-hidden>
       <Svg width={width} height={height}>
         <Rect
-          x={board.x}
-          y={board.y}
+          transform={[{ translateX: board.x }, { translateY: board.y }]}
           width={board.width}
           height={board.height}
           rx={getCornerRadius(board)}

@@ -46,6 +46,8 @@ const CELL_SIZE = 48;
 /** More cells than a row has at the highest zoom. */
 const CELL_KEY_STRIDE = 100_000;
 const LABEL_GAP = 3;
+/** How far a label with no other position may cross the board's bottom edge. */
+const MAX_EDGE_EXCESS = 6;
 const CAPTION_MARGIN = 14;
 const MIN_DOT_RADIUS = 3;
 /** The mean distance between dots from which labels have room for details. */
@@ -133,7 +135,9 @@ function listCandidates(board: Size, center: Vector, clearance: number, size: Si
   const below = { x, y: center.y + clearance + LABEL_GAP, width, height };
   const above = { x, y: center.y - clearance - LABEL_GAP - height, width, height };
   if (above.y < -overhangY) return [below];
-  return below.y + height > board.height + overhangY ? [above] : [below, above];
+  const excess = below.y + height - board.height - overhangY;
+  if (excess <= 0) return [below, above];
+  return excess <= MAX_EDGE_EXCESS ? [above, below] : [above];
 }
 
 function reserveLabel(state: LayoutState, rect: Rect, center: Vector, isDetailed: boolean): Label {
@@ -184,7 +188,7 @@ export function layoutLabels(frame: MapFrame, scene: CaptionedScene, zoom: numbe
   );
   // Dots keep one size at every zoom, except that crowded ones shrink rather than merge.
   const fullRadius = clamp(4.5 + frame.area.width / 130, 6, 10);
-  const dotRadius = clamp(spacing * 0.27, MIN_DOT_RADIUS, fullRadius);
+  const dotRadius = clamp(spacing * 0.22, MIN_DOT_RADIUS, fullRadius);
   const state: LayoutState = {
     board,
     fontSize: getLabelFontSize(frame),

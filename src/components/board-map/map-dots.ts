@@ -1,3 +1,4 @@
+import type { ComparedPoint } from '../../domain/comparison';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint, Status } from '../../domain/measured-points';
 import type { Side, TestPoint } from '../../domain/types';
@@ -14,6 +15,16 @@ export function createPointDots(points: readonly MapDot['point'][]): MapDot[] {
 
 export function createResultDots(measuredPoints: readonly MeasuredPoint[]): MapDot[] {
   return measuredPoints.map((measured) => ({ point: measured.point, status: getStatus(measured) }));
+}
+
+/** Returns the `shifts` of `BoardMap`, for the points that have a normalized difference. */
+export function createShifts(comparedPoints: readonly ComparedPoint[]): Map<string, number> {
+  const shifts = new Map<string, number>();
+  for (const { current, difference } of comparedPoints) {
+    const shift = difference?.normalizedDifference ?? null;
+    if (shift !== null) shifts.set(current.point.id, shift);
+  }
+  return shifts;
 }
 
 /** Returns the top, unless only the bottom has placed dots. */

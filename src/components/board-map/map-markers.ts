@@ -92,7 +92,7 @@ function createMarker({ x, y, dots, worstDot }: DotGroup, options: SceneOptions)
     y,
     status: worstDot.status,
     haloScale: getHaloScale(Math.max(...shifts)),
-    title: dots.length > 1 ? `${refDes} +${dots.length - 1}` : refDes,
+    title: dots.length > 1 ? `${refDes} (${dots.length})` : refDes,
     signalName,
     annotation: options.annotations?.get(id) ?? '',
   };

@@ -14,8 +14,8 @@ const TICKS_PER_MAJOR = 5;
 const DEFAULT_GRID_STEP = 10;
 // Pitches are screen points between major ticks.
 const MIN_GRID_PITCH = 8;
-const MAX_GRID_PITCH = 400;
-const MIN_RULER_PITCH = 34;
+const MAX_GRID_PITCH = 300;
+const MIN_RULER_PITCH = 40;
 /** In tick intervals. Keeps the tick on the board's edge despite rounding errors. */
 const EDGE_TOLERANCE = 1e-6;
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import type { ComposedGesture } from 'react-native-gesture-handler';
+import type { ComposedGesture, GestureTouchEvent } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
@@ -21,7 +21,7 @@ interface MapGestureOptions {
   /** The position of the dot that can be dragged, if any. */
   draggable: Position | null;
   onTap: (tap: Vector, projection: Projection) => void;
-  onDrop: ((position: Position) => void) | undefined;
+  onDrop: (position: Position) => void;
 }
 
 /** Less than a scroll view needs, so that a drag inside one wins. */
@@ -33,6 +33,8 @@ export function useMapGestures(options: MapGestureOptions): ComposedGesture {
   /** From the finger to the centre of the dot that it holds; null when it pans the board. */
   const grabOffset = useSharedValue<Vector | null>(null);
   const panAnchor = useSharedValue({ x: 0, y: 0 });
+  /** Used instead of the event's focal point, which jumps when one finger lifts. */
+  const pinchMidpoint = useSharedValue({ x: 0, y: 0 });
   const pinchStart = useSharedValue({ zoom: 1, anchor: { x: 0, y: 0 } });
 
   return useMemo(() => {
@@ -46,6 +48,13 @@ export function useMapGestures(options: MapGestureOptions): ComposedGesture {
       const center = draggable && projectPosition(getProjection(), draggable);
       if (!center || getDistance(touch, center) > HIT_RADIUS) return null;
       return { x: center.x - touch.x, y: center.y - touch.y };
+    }
+
+    function getDraggedPosition(touch: Vector): Position | null {
+      'worklet';
+      const offset = grabOffset.get();
+      const center = offset && { x: touch.x + offset.x, y: touch.y + offset.y };
+      return center && normalizePosition(unprojectVector(getProjection(), center));
     }
 
     const tap = Gesture.Tap()
@@ -69,20 +78,18 @@ export function useMapGestures(options: MapGestureOptions): ComposedGesture {
         panAnchor.set(unprojectVector(getProjection(), event));
       })
       .onUpdate((event) => {
-        const offset = grabOffset.get();
-        if (!offset) {
+        const position = getDraggedPosition(event);
+        if (position) {
+          dragPosition.set(position);
+          ringPosition.set(position);
+        } else {
           viewport.set(anchorViewport(frame, viewport.get().zoom, panAnchor.get(), event));
-          return;
         }
-        const center = { x: event.x + offset.x, y: event.y + offset.y };
-        const position = normalizePosition(unprojectVector(getProjection(), center));
-        dragPosition.set(position);
-        ringPosition.set(position);
       })
-      .onEnd((_event, isSuccessful) => {
-        const position = dragPosition.get();
-        if (!grabOffset.get() || !position || !draggable) return;
-        if (isSuccessful && onDrop) {
+      .onEnd((event, isSuccessful) => {
+        const position = getDraggedPosition(event);
+        if (!position || !draggable) return;
+        if (isSuccessful) {
           scheduleOnRN(onDrop, position);
           return;
         }
@@ -90,16 +97,23 @@ export function useMapGestures(options: MapGestureOptions): ComposedGesture {
         ringPosition.set({ x: draggable.x, y: draggable.y });
       });
 
+    function trackMidpoint({ allTouches }: GestureTouchEvent): void {
+      'worklet';
+      const [first, second] = allTouches;
+      if (!first || !second) return;
+      pinchMidpoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    }
+
     const pinch = Gesture.Pinch()
-      .onStart(({ focalX, focalY, scale }) => {
-        const anchor = unprojectVector(getProjection(), { x: focalX, y: focalY });
+      .onTouchesDown(trackMidpoint)
+      .onTouchesMove(trackMidpoint)
+      .onStart(({ scale }) => {
+        const anchor = unprojectVector(getProjection(), pinchMidpoint.get());
         pinchStart.set({ zoom: viewport.get().zoom / scale, anchor });
       })
-      .onUpdate(({ focalX, focalY, scale, numberOfPointers }) => {
-        // When one finger lifts, the focal point jumps to the other.
-        if (numberOfPointers < 2) return;
+      .onUpdate(({ scale }) => {
         const { zoom, anchor } = pinchStart.get();
-        viewport.set(anchorViewport(frame, zoom * scale, anchor, { x: focalX, y: focalY }));
+        viewport.set(anchorViewport(frame, zoom * scale, anchor, pinchMidpoint.get()));
       });
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
@@ -113,6 +127,7 @@ export function useMapGestures(options: MapGestureOptions): ComposedGesture {
     onDrop,
     grabOffset,
     panAnchor,
+    pinchMidpoint,
     pinchStart,
   ]);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -17,10 +17,14 @@ interface MapMotionControls {
   motion: MapMotion;
   isZoomed: boolean;
   resetViewport: () => void;
+  /** Call it after a drop: a dot that its owner does not move then returns to its position. */
+  scheduleDragReset: () => void;
 }
 
 // `withTiming` is immediate under the system's Reduce Motion setting.
 const TIMING = { duration: 180, easing: Easing.out(Easing.cubic) };
+/** Long enough to store a dropped position, so that the dot does not jump back meanwhile. */
+const DRAG_RESET_DELAY_MS = 800;
 
 /** The ring and a zoomed viewport follow `selected`. */
 export function useMapMotion(frame: MapFrame, selected: Position | null): MapMotionControls {
@@ -30,6 +34,7 @@ export function useMapMotion(frame: MapFrame, selected: Position | null): MapMot
   const ringPosition = useSharedValue({ x: x ?? 0, y: y ?? 0 });
   const dragPosition = useSharedValue<Position | null>(null);
   const [isZoomed, setIsZoomed] = useState(false);
+  const [dropCount, setDropCount] = useState(0);
   const isRingShown = useRef(false);
 
   useAnimatedReaction(
@@ -48,6 +53,22 @@ export function useMapMotion(frame: MapFrame, selected: Position | null): MapMot
     if (revealed) viewport.set(withTiming({ ...revealed }, TIMING));
   }, [x, y, frame, viewport, ringPosition, dragPosition]);
 
+  useEffect(() => {
+    if (dropCount === 0 || x === undefined || y === undefined) return;
+    const timer = setTimeout(() => {
+      dragPosition.set(null);
+      ringPosition.set({ x, y });
+      setDropCount(0);
+    }, DRAG_RESET_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+    };
+  }, [dropCount, x, y, ringPosition, dragPosition]);
+
+  const scheduleDragReset = useCallback(() => {
+    setDropCount((count) => count + 1);
+  }, []);
+
   const motion = useMemo(
     () => ({ viewport, ringPosition, dragPosition }),
     [viewport, ringPosition, dragPosition],
@@ -57,5 +78,5 @@ export function useMapMotion(frame: MapFrame, selected: Position | null): MapMot
     viewport.set(withTiming({ ...FIT_VIEWPORT }, TIMING));
   }
 
-  return { motion, isZoomed, resetViewport };
+  return { motion, isZoomed, resetViewport, scheduleDragReset };
 }

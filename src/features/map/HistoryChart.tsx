@@ -29,6 +29,7 @@ const LABEL_LINE_HEIGHT = 16;
 const LABEL_CHARACTER_WIDTH = 7.3;
 const FAIL_MARK_SIZE = 13;
 const RING_SIZE = 22;
+const DATE_WIDTH = 44;
 
 export function HistoryChart(props: HistoryChartProps): ReactElement {
   const { limits, entries, sessionId, baselineId, height } = props;
@@ -50,6 +51,8 @@ export function HistoryChart(props: HistoryChartProps): ReactElement {
     y: toTop(dotYs[index] ?? 0),
   }));
   const activeDot = dots.find(({ session }) => session.id === pressedId) ?? dots.at(-1);
+  // Centres each date under its dot where the column is wide enough.
+  const dateInset = Math.max(0, (columnWidth - DATE_WIDTH * fontScale) / 2);
   const endDots = dots.filter((_, index) => index === 0 || index === dots.length - 1);
   return (
     <View style={styles.chart}>
@@ -60,6 +63,7 @@ export function HistoryChart(props: HistoryChartProps): ReactElement {
               key={index}
               variant="signalSmall"
               color="textTertiary"
+              numberOfLines={1}
               style={[styles.axisLabel, { top: toTop(y) - labelHeight / 2 }]}
             >
               {label}
@@ -76,7 +80,7 @@ export function HistoryChart(props: HistoryChartProps): ReactElement {
             <Svg width={width} height={height}>
               {band && (
                 <Rect
-                  y={toTop(band.top)}
+                  transform={[{ translateY: toTop(band.top) }]}
                   width={width}
                   height={(band.bottom - band.top) * scaleHeight}
                   fill={colors.surfaceVariant}
@@ -146,7 +150,10 @@ export function HistoryChart(props: HistoryChartProps): ReactElement {
           </View>
         </View>
       </View>
-      <View aria-hidden style={[styles.dates, { marginLeft: axisWidth }]}>
+      <View
+        aria-hidden
+        style={[styles.dates, { marginLeft: axisWidth, paddingHorizontal: dateInset }]}
+      >
         {endDots.map(({ session }) => (
           <Text
             key={session.id}

@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ReadingRow } from '../../components/readings/ReadingRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
 import type { ComparedPoint } from '../../domain/comparison';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import type { Side } from '../../domain/types';
@@ -21,16 +23,16 @@ type ListItem = { title: string; count: number } | MeasuredPoint;
 /** Reaches what a tap cannot: unplaced points, and every dot for a screen reader. */
 export function MapPointList(props: MapPointListProps): ReactElement {
   const { measuredPoints, comparedById, side, header, onSelect } = props;
-  const items = useMemo(() => {
-    const unplaced = measuredPoints.filter(({ point }) => point.x === null);
-    const placed = measuredPoints.filter(({ point }) => point.x !== null && point.side === side);
-    const unplacedSection = unplaced.length > 0 ? createSection('Not on the map', unplaced) : [];
-    return [...unplacedSection, ...createSection(SIDE_NAMES[side], placed)];
-  }, [measuredPoints, side]);
+  const items = useMemo(() => listItems(measuredPoints, side), [measuredPoints, side]);
   return (
     <FlashList
       data={items}
       ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Text variant="detail" color="textTertiary" style={styles.empty}>
+          No points on the {side} side.
+        </Text>
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       keyExtractor={(item) => ('title' in item ? item.title : item.point.id)}
       getItemType={(item) => ('title' in item ? 'header' : 'row')}
@@ -50,6 +52,22 @@ export function MapPointList(props: MapPointListProps): ReactElement {
   );
 }
 
-function createSection(title: string, rows: MeasuredPoint[]): ListItem[] {
-  return [{ title, count: rows.length }, ...rows];
+/** Lists each point once: failures of both sides, then unplaced points, then the rest of `side`. */
+function listItems(measuredPoints: readonly MeasuredPoint[], side: Side): ListItem[] {
+  const failures = measuredPoints.filter(({ result }) => result === 'fail');
+  const others = measuredPoints.filter(({ result }) => result !== 'fail');
+  const hasFailureOnSide = failures.some(({ point }) => point.side === side);
+  const sections = [
+    { title: 'Failed', rows: failures },
+    { title: 'Not on the map', rows: others.filter(({ point }) => point.x === null) },
+    {
+      title: hasFailureOnSide ? `${SIDE_NAMES[side]}, other points` : SIDE_NAMES[side],
+      rows: others.filter(({ point }) => point.x !== null && point.side === side),
+    },
+  ];
+  return sections
+    .filter(({ rows }) => rows.length > 0)
+    .flatMap(({ title, rows }) => [{ title, count: rows.length }, ...rows]);
 }
+
+const styles = StyleSheet.create({ empty: { padding: 24, textAlign: 'center' } });

@@ -34,7 +34,9 @@ export function MapToolbar(props: MapToolbarProps): ReactElement {
           onChange={onModeChange}
         />
         {isWide && baseline.kind === 'available' && (
-          <BaselineName title={baseline.content.session.title} />
+          <View style={styles.baselineSlot}>
+            <BaselineName title={baseline.content.session.title} />
+          </View>
         )}
         <SideSelector points={content.session.pointSnapshot} side={side} onChange={onSideChange} />
       </View>
@@ -47,7 +49,7 @@ export function MapToolbar(props: MapToolbarProps): ReactElement {
   );
 }
 
-function BaselineName({ title }: { title: string }): ReactElement {
+export function BaselineName({ title }: { title: string }): ReactElement {
   return (
     <View accessible aria-label={`Baseline: ${title}`} style={styles.baseline}>
       <BaselineMark />
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 4,
   },
-  baseline: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 10 },
+  baselineSlot: { flex: 1, paddingHorizontal: 10 },
+  baseline: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 2 },
   baselineTitle: { flex: 1 },
 });

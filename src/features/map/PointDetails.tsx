@@ -9,7 +9,7 @@ import type { ComparedPoint } from '../../domain/comparison';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import { isEditableDraft } from '../../domain/session-states';
-import { MIN_TARGET_SIZE } from '../../theme/use-layout';
+import { MIN_TARGET_SIZE, useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import type { SessionView } from '../sessions/session-view';
 import { useAppNavigation } from '../shell/routes';
@@ -37,6 +37,7 @@ export function PointDetails(props: PointDetailsProps): ReactElement {
   const { point, reading } = measured;
   const { session, integrity } = view.content;
   const styles = useStyles();
+  const isCompact = useLayout().size === 'compact';
   const navigation = useAppNavigation();
   const mainFacts = listMainFacts(measured, compared);
   const furtherFacts = listFurtherFacts(measured, compared);
@@ -80,7 +81,7 @@ export function PointDetails(props: PointDetailsProps): ReactElement {
           view={view}
           point={point}
           query={history}
-          chartHeight={isDocked ? 160 : 104}
+          chartHeight={isCompact ? 104 : 160}
         />
       </View>
       {paragraphs.map(({ title, text }) => (

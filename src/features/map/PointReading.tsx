@@ -30,7 +30,7 @@ const MAX_VALUE_FONT_SCALE = 1.2;
 export function PointReading({ measured, baselineValue }: PointReadingProps): ReactElement {
   const { point, reading, result } = measured;
   const status = getStatus(measured);
-  const valueText = formatReadingValue(reading, point.unit);
+  const valueText = formatReadingValue(reading, point.unit) || 'No reading';
   const margin = formatMargin(point, reading);
   return (
     <View style={styles.section}>
@@ -47,9 +47,9 @@ export function PointReading({ measured, baselineValue }: PointReadingProps): Re
             maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
             style={styles.value}
           >
-            {valueText || '–'}
+            {valueText}
           </Text>
-          {!reading?.overRange && (
+          {typeof reading?.value === 'number' && (
             <Text
               variant="digitKey"
               font="mono"
@@ -87,7 +87,14 @@ export function PointReading({ measured, baselineValue }: PointReadingProps): Re
 
 const styles = StyleSheet.create({
   section: { gap: 4 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  row: {
+    minHeight: 56,
+    alignContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+  },
   quantity: {
     flexShrink: 1,
     flexDirection: 'row',

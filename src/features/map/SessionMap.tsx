@@ -13,7 +13,7 @@ import { HighlightCards } from './HighlightCards';
 import { createDifferenceOverlay, createResultOverlay } from './map-overlay';
 import { MapLegend } from './MapLegend';
 import { MapPointList } from './MapPointList';
-import { MapToolbar } from './MapToolbar';
+import { BaselineName, MapToolbar } from './MapToolbar';
 import type { MapMode } from './MapToolbar';
 import { PointSheet } from './PointSheet';
 import { useBoardHistory } from './use-board-history';
@@ -31,7 +31,7 @@ const MIN_TALL_HEIGHT = 600;
 const MAP_HEIGHT_RATIOS = { min: 0.22, max: 0.42 };
 
 export function SessionMap({ view, initialPointId, isTopmost }: SessionMapProps): ReactElement {
-  const { measuredPoints, comparison } = view;
+  const { measuredPoints, baseline, comparison } = view;
   const { session } = view.content;
   const { boardSnapshot } = session;
   const styles = useStyles();
@@ -71,17 +71,24 @@ export function SessionMap({ view, initialPointId, isTopmost }: SessionMapProps)
     setSide(nextSide);
   }
 
+  const hasDifferences = overlay.shifts !== undefined;
   const summary = (
     <View
       style={[styles.summary, { paddingHorizontal: isDocked && !isSummaryUnderMap ? 16 : gutter }]}
     >
-      <HighlightCards
-        overlay={overlay}
-        isWide={isWide && (isSummaryUnderMap || !isDocked)}
-        selectedId={selectedId}
-        onSelect={setSelectedId}
-      />
-      <MapLegend counts={countResults(measuredPoints)} hasHalos={overlay.shifts !== undefined} />
+      {!isWide && hasDifferences && baseline.kind === 'available' && (
+        <BaselineName title={baseline.content.session.title} />
+      )}
+      {/* Above the list, failure cards would repeat its first rows. */}
+      {(isSummaryUnderMap || hasDifferences) && (
+        <HighlightCards
+          overlay={overlay}
+          isWide={isWide && (isSummaryUnderMap || !isDocked)}
+          selectedId={selectedId}
+          onSelect={setSelectedId}
+        />
+      )}
+      <MapLegend counts={countResults(measuredPoints)} hasHalos={hasDifferences} />
     </View>
   );
   const sheet = selected && (
@@ -162,5 +169,5 @@ const useStyles = createThemedStyles((colors) => ({
   mapPane: { backgroundColor: colors.background },
   mapArea: { gap: 10, paddingVertical: 10 },
   sidePane: { borderLeftWidth: 1, borderColor: colors.divider },
-  summary: { gap: 14, paddingTop: 8, paddingBottom: 10, backgroundColor: colors.background },
+  summary: { gap: 14, paddingTop: 4, paddingBottom: 10, backgroundColor: colors.background },
 }));

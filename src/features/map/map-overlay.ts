@@ -1,3 +1,4 @@
+import { createShifts } from '../../components/board-map/map-dots';
 import { compareByChange } from '../../domain/comparison';
 import type { ComparedPoint } from '../../domain/comparison';
 import { formatShift } from '../../domain/difference-format';
@@ -40,14 +41,13 @@ export function createResultOverlay(measuredPoints: readonly MeasuredPoint[]): M
 }
 
 export function createDifferenceOverlay(comparedPoints: readonly ComparedPoint[]): MapOverlay {
-  const annotations = new Map<string, string>();
-  const shifts = new Map<string, number>();
-  for (const compared of comparedPoints) {
-    const { id } = compared.current.point;
-    const shift = compared.difference?.normalizedDifference ?? null;
-    annotations.set(id, formatPercentChange(compared) || formatAbsoluteChange(compared));
-    if (shift !== null) shifts.set(id, shift);
-  }
+  const annotations = new Map(
+    comparedPoints.map((compared) => [
+      compared.current.point.id,
+      formatPercentChange(compared) || formatAbsoluteChange(compared),
+    ]),
+  );
+  const shifts = createShifts(comparedPoints);
   const highlights = comparedPoints
     .filter(({ difference }) => difference && !difference.absolute.eq(0))
     .sort(compareByChange)

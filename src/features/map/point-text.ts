@@ -4,17 +4,14 @@ import { appendUnit } from '../../domain/decimal-format';
 import { formatAbsoluteDifference, formatPercentDifference } from '../../domain/difference-format';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
-import { formatReadingValue } from '../../domain/reading-format';
 import type { Side } from '../../domain/types';
+import { formatValueWithUnit } from '../capture/capture-state';
 
 export const SIDE_NAMES: Record<Side, string> = { top: 'Top side', bottom: 'Bottom side' };
 
 /** Returns "3.471 V", "OL", "Skipped" or "Missing". */
 export function formatMeasurement(measured: MeasuredPoint): string {
-  const { point, reading } = measured;
-  const text = formatReadingValue(reading, point.unit);
-  if (text === '') return STATUS_LABELS[getStatus(measured)];
-  return reading?.overRange ? text : appendUnit(text, point.unit);
+  return formatValueWithUnit(measured) || STATUS_LABELS[getStatus(measured)];
 }
 
 /** Returns "+0.159 V", or '' without a difference. */
