@@ -3,8 +3,10 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isProFormat } from '../../commands/export-session';
+import { Icon } from '../../components/Icon';
 import {
   BracesIcon,
+  CheckIcon,
   DownloadIcon,
   FileTextIcon,
   ShareIcon,
@@ -22,7 +24,7 @@ import type { CheckedSession } from '../../storage/session-content';
 import { useHasPro } from '../pro/use-pro';
 import { useCommandContext } from '../shell/app-context';
 import { ExportFormatRow } from './ExportFormatRow';
-import { ExportStatusBanner } from './ExportStatusBanner';
+import { ExportErrorBanner } from './ExportErrorBanner';
 import { useExport } from './use-export';
 import type { ExportDestination } from './use-export';
 
@@ -86,6 +88,7 @@ export function ExportSheet({ content, onClose }: ExportSheetProps): ReactElemen
       onClose={onClose}
     >
       <View>
+        <ExportErrorBanner status={status} />
         <SegmentedControl segments={DESTINATIONS} value={destination} onChange={setDestination} />
         {FORMAT_OPTIONS.map(({ format, icon, title, description, sealedDescription }) => (
           <ExportFormatRow
@@ -103,14 +106,20 @@ export function ExportSheet({ content, onClose }: ExportSheetProps): ReactElemen
             }}
           />
         ))}
-        <View style={styles.banner}>
-          <ExportStatusBanner status={status} />
-        </View>
       </View>
-      <View style={styles.fileName}>
-        <Text variant="caption" color="textTertiary">
-          File name
-        </Text>
+      <View accessible aria-live="polite" style={styles.fileName}>
+        {status.kind === 'saved' ? (
+          <View style={styles.savedLabel}>
+            <Icon icon={CheckIcon} color="pass" size={14} />
+            <Text variant="caption" font="semiBold" color="pass">
+              File saved
+            </Text>
+          </View>
+        ) : (
+          <Text variant="caption" color="textTertiary">
+            File name
+          </Text>
+        )}
         <Text variant="signalSmall" color="textSecondary">
           {createExportFileName(session, lastFormat, services.getCurrentTime())}
         </Text>
@@ -120,7 +129,6 @@ export function ExportSheet({ content, onClose }: ExportSheetProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  // Cancels the sheet's gutter, so that the banner spans its width.
-  banner: { marginHorizontal: -16 },
   fileName: { gap: 2 },
+  savedLabel: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

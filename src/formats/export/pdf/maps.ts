@@ -95,7 +95,7 @@ function getLargeSize({ y }: PageFlow, outline: Outline): typeof LARGE_SIZE {
 
 /** Adds rulers, and lists the position of each point whose label did not fit. */
 async function drawLargeMap(flow: PageFlow, outline: Outline, layout: MapLayout): Promise<void> {
-  const { width, height, pointsPerMm, dots } = layout;
+  const { side, width, height, pointsPerMm, dots } = layout;
   flow.startBlock(MAP_GAP, CAPTION_HEIGHT + height + RULER_HEIGHT);
   const top = flow.y + CAPTION_HEIGHT;
   await flow.yieldIfDue();
@@ -124,7 +124,7 @@ async function drawLargeMap(flow: PageFlow, outline: Outline, layout: MapLayout)
       return `${refDes}${NO_BREAK_SPACE}(${position.join(`,${NO_BREAK_SPACE}`)})`;
     });
   if (entries.length > 0)
-    await flow.drawParagraph('Unlabelled points (x, y in mm)', entries.join('   '));
+    await flow.drawParagraph(`Unlabelled, ${side} (x, y in mm)`, entries.join('   '));
 }
 
 function drawMap(

@@ -10,7 +10,7 @@ import { wrapText } from './text-wrap';
 export interface Row {
   /** One per column. */
   cells: Cell[];
-  /** Paragraphs under the cells, from the second column on. Those without text are left out. */
+  /** Paragraphs under the cells, from the second column to the gauge. Those without text are left out. */
   details: { label: string; text: string }[];
   isFailed: boolean;
   drawGauge?: (page: PageCanvas, x: number, centerY: number, width: number) => void;
@@ -109,10 +109,11 @@ function layOutRow(fonts: FontSet, columns: ColumnLayout[], row: Row): RowLine[]
     });
   });
   const labelLeft = columns[1]?.x ?? CONTENT_LEFT;
+  const right = columns.find(({ kind }) => kind === 'gauge')?.x ?? CONTENT_RIGHT;
   for (const { label, text } of row.details) {
     if (text === '') continue;
     const x = labelLeft + fonts.measureText(label, STYLES.noteLabel) + 4;
-    wrapText(fonts, text, STYLES.note, CONTENT_RIGHT - x).forEach((line, lineIndex) => {
+    wrapText(fonts, text, STYLES.note, right - x).forEach((line, lineIndex) => {
       const labels =
         lineIndex === 0 ? [{ text: label, x: labelLeft, style: STYLES.noteLabel }] : [];
       lines.push([...labels, { text: line, x, style: STYLES.note }]);

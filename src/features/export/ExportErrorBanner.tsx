@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { IntegrityBanner } from '../shell/IntegrityBanner';
 import type { ExportStatus } from './use-export';
 
-export function ExportStatusBanner({ status }: { status: ExportStatus }): ReactElement | null {
+export function ExportErrorBanner({ status }: { status: ExportStatus }): ReactElement | null {
+  const banner = renderBanner(status);
+  return banner && <View style={styles.container}>{banner}</View>;
+}
+
+function renderBanner(status: ExportStatus): ReactElement | null {
   switch (status.kind) {
     case 'idle':
     case 'writing':
-      return null;
     case 'saved':
-      return <Banner tone="success" title={`${status.format.toUpperCase()} file saved`} />;
+      return null;
     case 'integrityFailed':
       return <IntegrityBanner />;
     case 'notFound':
@@ -30,3 +35,6 @@ export function ExportStatusBanner({ status }: { status: ExportStatus }): ReactE
       );
   }
 }
+
+// The negative margin cancels the sheet's gutter, so that the banner spans its width.
+const styles = StyleSheet.create({ container: { marginHorizontal: -16, marginBottom: 12 } });
