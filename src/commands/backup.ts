@@ -49,13 +49,13 @@ export function createBackup(
   const { database } = context;
   return database.runExclusive(async () => {
     const report = createProgressReporter(onProgress);
-    const pause = (): Promise<void> => report(0);
-    const device = await readDeviceRecords(database, pause);
-    const sessions = device.sessions.filter(({ id }) => !omittedSessionIds.includes(id));
+    const stored = await readDeviceRecords(database, () => report(0));
+    const sessions = stored.sessions.filter(({ id }) => !omittedSessionIds.includes(id));
+    const device = { ...stored, sessions };
 
     const { readings, damaged } = await readReadings(
       database,
-      sessions,
+      device,
       scaleProgress(report, 0, 0.4),
     );
     if (damaged.length > 0) {
@@ -69,11 +69,11 @@ export function createBackup(
         })),
       };
     }
-    const detail = await findBoardProblem({ ...device, sessions }, () => report(0.4));
+    const detail = await findBoardProblem(device, () => report(0.4));
     if (detail) return { kind: 'damagedBoard', detail };
 
     const createdAt = getTimestamp(context);
-    const source = { ...device, sessions, readings };
+    const source = { ...device, readings };
     const files = await writeFiles(context, source, createdAt, scaleProgress(report, 0.4, 1));
     return { kind: 'ok', createdAt, files };
   });
@@ -90,7 +90,7 @@ export function recordBackupTime({ database }: CommandContext, createdAt: string
 /** Verifies and validates each session, and collects the readings of the intact ones. */
 async function readReadings(
   database: Database,
-  sessions: SessionHeader[],
+  { boards, sessions }: DeviceRecords,
   report: ReportProgress,
 ): Promise<{ readings: Reading[]; damaged: SessionHeader[] }> {
   const validators = createRecordValidators();
@@ -101,6 +101,7 @@ async function readReadings(
     await report(index / sessions.length);
     const isIntact =
       content !== null &&
+      boards.some(({ id }) => id === header.boardId) &&
       content.integrity !== 'failed' &&
       validators.sessions(content.session) === null &&
       content.readings.every((reading) => validators.readings(reading) === null) &&

@@ -32,7 +32,8 @@ export interface DifferingSession {
 
 export interface MergePreview {
   additions: RecordCounts;
-  conflictCount: number;
+  /** The file's records whose id is already on the device. */
+  conflicts: RecordCounts;
   archivedPointCount: number;
   differingSessions: DifferingSession[];
 }
@@ -107,18 +108,23 @@ async function previewMerge(
   report: ReportProgress,
 ): Promise<MergePreview> {
   const device = await readDeviceRecords(database, () => report(0));
-  const { additions, conflictingSessions, ...counts } = planMerge(device, contents);
+  const { additions, conflicts, archivedPointCount } = planMerge(device, contents);
   const differingSessions: DifferingSession[] = [];
-  for (const [index, incoming] of conflictingSessions.entries()) {
+  for (const [index, incoming] of conflicts.sessions.entries()) {
     const local = await readSessionContent(database, incoming.session.id);
-    await report(index / conflictingSessions.length);
+    await report(index / conflicts.sessions.length);
     const isDamaged = local?.integrity === 'failed';
     if (local && (isDamaged || !isSameSession(database, local, incoming))) {
       differingSessions.push({ id: local.session.id, title: local.session.title, isDamaged });
     }
-    await report((index + 1) / conflictingSessions.length);
+    await report((index + 1) / conflicts.sessions.length);
   }
-  return { ...counts, additions: countContents(additions), differingSessions };
+  return {
+    additions: countContents(additions),
+    conflicts: countContents(conflicts),
+    archivedPointCount,
+    differingSessions,
+  };
 }
 
 /** A sealed session must have been verified. `isBaseline` is ignored: it is a fact of the board. */

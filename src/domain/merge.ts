@@ -8,12 +8,11 @@ interface Records<SessionItem> {
   sessions: SessionItem[];
 }
 
-export interface MergePlan {
+interface MergePlan {
   /** The records to insert. No record on the device changes. */
   additions: Records<SessionContent>;
-  /** Incoming boards, points and sessions whose id is already on the device. */
-  conflictCount: number;
-  conflictingSessions: SessionContent[];
+  /** The incoming records whose id is already on the device. */
+  conflicts: Records<SessionContent>;
   /** Active incoming points that arrive archived: their designator is taken or the board is full. */
   archivedPointCount: number;
 }
@@ -42,11 +41,13 @@ export function planMerge(
       return { session: { ...session, isBaseline }, readings };
     });
 
-  const additions = { boards, testPoints, sessions };
   return {
-    additions,
-    conflictCount: countRecords(incoming) - countRecords(additions),
-    conflictingSessions: incoming.sessions.filter(({ session }) => sessionIds.has(session.id)),
+    additions: { boards, testPoints, sessions },
+    conflicts: {
+      boards: incoming.boards.filter(({ id }) => boardIds.has(id)),
+      testPoints: incoming.testPoints.filter(({ id }) => pointIds.has(id)),
+      sessions: incoming.sessions.filter(({ session }) => sessionIds.has(session.id)),
+    },
     archivedPointCount: displacedIds.size,
   };
 }
@@ -73,8 +74,4 @@ function findDisplacedPointIds(devicePoints: TestPoint[], newPoints: TestPoint[]
 
 function collectIds(records: { id: string }[]): Set<string> {
   return new Set(records.map(({ id }) => id));
-}
-
-function countRecords({ boards, testPoints, sessions }: Records<unknown>): number {
-  return boards.length + testPoints.length + sessions.length;
 }

@@ -23,13 +23,14 @@ export function RestoreOptions({
   onSelectMode,
   isDisabled,
 }: RestoreOptionsProps): ReactElement {
+  const { boardCount, pointCount, sessionCount } = merge.conflicts;
   return (
     <>
       <CountTiles
         tiles={[
           { label: 'Boards', count: contents.boards.length },
           { label: 'Sessions', count: contents.sessions.length },
-          { label: 'Conflicts', count: merge.conflictCount },
+          { label: 'Conflicts', count: boardCount + pointCount + sessionCount },
         ]}
       />
       <View role="radiogroup" aria-label="How to restore" style={styles.options}>

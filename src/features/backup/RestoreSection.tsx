@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { DatabaseBackupIcon, FolderOpenIcon, ShieldCheckIcon } from '../../components/icons';
 import { Text } from '../../components/Text';
+import { createThemedStyles } from '../../theme/use-theme';
 import { BackupFileRow } from './BackupFileRow';
 import { CheckList } from './CheckList';
 import { RestoreOptions } from './RestoreOptions';
@@ -20,6 +21,7 @@ interface RestoreSectionProps {
 }
 
 export function RestoreSection(props: RestoreSectionProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.section}>
       <Text role="heading" variant="label" color="textTertiary" style={styles.heading}>
@@ -36,6 +38,7 @@ function RestoreStep({
   deviceBoardCount,
   onChooseFile,
 }: RestoreSectionProps): ReactElement {
+  const styles = useStyles();
   const isBusy = task !== null;
   switch (state.step) {
     case 'idle':
@@ -48,7 +51,7 @@ function RestoreStep({
           </Text>
           <Button
             label="Choose a backup file"
-            variant={deviceBoardCount === 0 ? 'primary' : 'secondary'}
+            variant={state.step === 'idle' && deviceBoardCount === 0 ? 'primary' : 'secondary'}
             icon={FolderOpenIcon}
             isDisabled={isBusy}
             onPress={onChooseFile}
@@ -61,8 +64,8 @@ function RestoreStep({
             />
             <Notice
               icon={ShieldCheckIcon}
-              title="Keep the file somewhere else"
-              message="It holds every board, test point and session, with their checksums. It is not encrypted."
+              title="Keep backups off this device"
+              message="A backup holds every board, test point and session, with their checksums. It is not encrypted."
             />
           </View>
         </>
@@ -111,6 +114,7 @@ interface NoticeProps {
 }
 
 function Notice({ icon, title, message }: NoticeProps): ReactElement {
+  const styles = useStyles();
   return (
     <View accessible style={styles.notice}>
       <Icon icon={icon} size={19} />
@@ -124,11 +128,17 @@ function Notice({ icon, title, message }: NoticeProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   section: { gap: 16, paddingHorizontal: 16, paddingVertical: 20 },
   heading: { marginBottom: -6 },
   retry: { marginTop: 8 },
-  notices: { gap: 16, paddingTop: 16 },
+  notices: {
+    gap: 16,
+    marginTop: 8,
+    paddingTop: 24,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
   notice: { flexDirection: 'row', gap: 12 },
   noticeTexts: { flex: 1, gap: 2 },
-});
+}));

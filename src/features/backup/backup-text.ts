@@ -30,12 +30,12 @@ export function formatRecordCounts({ boardCount, pointCount, sessionCount }: Rec
 }
 
 export function describeMerge(preview: MergePreview): string {
-  const { conflictCount, archivedPointCount } = preview;
+  const { archivedPointCount } = preview;
+  const conflicts = formatRecordCounts(preview.conflicts);
   const additions = formatRecordCounts(preview.additions);
   return [
     additions === '' ? 'The file holds nothing new.' : `Adds ${additions}.`,
-    conflictCount > 0 &&
-      `For the ${formatCount(conflictCount, 'conflict')}, the copy on this device is kept.`,
+    conflicts !== '' && `For the conflicts (${conflicts}), the copy on this device is kept.`,
     archivedPointCount > 0 &&
       `${formatCount(archivedPointCount, 'test point')} will arrive archived, because the designator is in use or the board has ${MAX_ACTIVE_POINT_COUNT} points.`,
   ]
@@ -45,10 +45,10 @@ export function describeMerge(preview: MergePreview): string {
 
 export function describeReplacement(deviceBoardCount: number, fileBoardCount: number): string {
   if (deviceBoardCount === 0) return 'Restores the whole file. This device has nothing to erase.';
-  const erasure = `Erases the ${formatCount(deviceBoardCount, 'board')} on this device`;
+  const erasure = `Erases ${formatCount(deviceBoardCount, 'board')} from this device`;
   return fileBoardCount === 0
     ? `${erasure}. The file has no boards.`
-    : `${erasure}, then restores the ${fileBoardCount} in the file.`;
+    : `${erasure}, then restores ${fileBoardCount} from the file.`;
 }
 
 export function describeProblem(problem: BackupProblem): string {

@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { TextDecoder, TextEncoder } from '@exodus/bytes/encoding.js';
 import { MAX_BACKUP_BYTE_COUNT } from './backup-file';
 import type { BackupProblem } from './backup-file';
 import type { ReportProgress } from './batches';
@@ -18,7 +18,7 @@ export async function parseBackupJson(
   if (source.byteCount > MAX_BACKUP_BYTE_COUNT) return { reason: 'tooLarge' };
   if (source.byteCount === 0) return { reason: 'empty' };
 
-  const text = await readUtf8Text(source, report);
+  const text = await readJsonText(source, report);
   if (text === null) return { reason: 'notUtf8' };
   await report(1);
   try {
@@ -29,18 +29,32 @@ export async function parseBackupJson(
 }
 
 /** Drops a byte order mark. Returns null at the first invalid byte, so a binary file fails early. */
-async function readUtf8Text(source: ByteSource, report: ReportProgress): Promise<string | null> {
+async function readJsonText(source: ByteSource, report: ReportProgress): Promise<string | null> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const chunks: string[] = [];
   for (let offset = 0; offset < source.byteCount; offset += CHUNK_BYTE_COUNT) {
     const end = Math.min(offset + CHUNK_BYTE_COUNT, source.byteCount);
     const bytes = await source.readBytes(offset, end - offset);
     try {
-      chunks.push(decoder.decode(bytes, { stream: end < source.byteCount }));
+      chunks.push(escapeNonAscii(decoder.decode(bytes, { stream: end < source.byteCount })));
     } catch {
       return null;
     }
     await report(end / source.byteCount);
   }
   return chunks.join('');
+}
+
+/**
+ * Returns JSON text of equal meaning. A single "Ω" makes the engine store the whole text at two
+ * bytes per character, which adds about 200 MB to the peak memory of a 120 MB file.
+ */
+function escapeNonAscii(jsonText: string): string {
+  const escaped = jsonText.replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+  if (escaped.length === jsonText.length) return jsonText;
+  // The result of `replace` keeps the two-byte representation; a newly decoded string does not.
+  return new TextDecoder().decode(new TextEncoder().encode(escaped));
 }

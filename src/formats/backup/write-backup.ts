@@ -53,7 +53,10 @@ export async function planBackups(
 }
 
 /** Splits by board, and a single board into two halves of its sessions. */
-function splitSource({ boards, sessions }: BackupSource): Omit<BackupSource, FilteredName>[] {
+function splitSource({
+  boards,
+  sessions,
+}: BackupSource): Pick<BackupSource, 'boards' | 'sessions'>[] {
   if (boards.length > 1) {
     return boards.map((board) => ({
       boards: [board],
@@ -66,8 +69,6 @@ function splitSource({ boards, sessions }: BackupSource): Omit<BackupSource, Fil
     sessions: half,
   }));
 }
-
-type FilteredName = 'testPoints' | 'readings';
 
 async function planFile(
   source: BackupSource,

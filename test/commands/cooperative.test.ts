@@ -1,0 +1,26 @@
+import { createYielder } from '../../src/commands/cooperative';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  [49, 0],
+  [50, 1],
+])('after %i ms of work, waits for %i timers', (elapsedMs, expectedTimerCount) => {
+  const yieldIfDue = createYielder();
+  jest.advanceTimersByTime(elapsedMs);
+
+  void yieldIfDue();
+
+  expect(jest.getTimerCount()).toBe(expectedTimerCount);
+});
+
+test('starts a new time slice after yielding', async () => {
+  const yieldIfDue = createYielder();
+  jest.advanceTimersByTime(50);
+  await Promise.all([yieldIfDue(), jest.runAllTimersAsync()]);
+
+  void yieldIfDue();
+
+  expect(jest.getTimerCount()).toBe(0);
+});
