@@ -1,17 +1,19 @@
-import { isSameDefinition, normalizeLimits } from './point-changes';
+import { LIMIT_NUMBER_FIELDS, isSameDefinition, normalizeLimits } from './point-changes';
 import { parseNetVoltage } from './point-net-name';
 import { normalizeText } from './text';
 import type { Limits, Side, TestPoint } from './types';
 import { convertValue } from './units';
 
 export type BulkEdit =
-  | { kind: 'unit'; unit: string }
+  /** `unconvertible` decides for the points whose numbers cannot be converted to `unit`. */
+  | { kind: 'unit'; unit: string; unconvertible: 'skip' | 'relabel' }
   | { kind: 'limits'; limits: Limits }
   | { kind: 'side'; side: Side }
   /** `scope` 'withoutLimits' leaves out the points that already have limits. */
   | { kind: 'netName'; tolerancePercent: number; scope: 'withoutLimits' | 'all' };
 
-export type SkipReason = 'alreadySet' | 'hasLimits' | 'noVoltageInName' | 'notVoltageUnit';
+export type SkipReason =
+  'alreadySet' | 'hasLimits' | 'noVoltageInName' | 'notVoltageUnit' | 'notConvertible';
 
 export type BulkOutcome =
   | { kind: 'changed'; point: TestPoint; edited: TestPoint }
@@ -23,7 +25,7 @@ export type BulkOutcome =
 export function applyBulkEdit(point: TestPoint, edit: BulkEdit): BulkOutcome {
   switch (edit.kind) {
     case 'unit':
-      return applyUnit(point, normalizeText(edit.unit));
+      return applyUnit(point, normalizeText(edit.unit), edit.unconvertible);
     case 'limits':
       return applyFields(point, normalizeLimits(edit.limits));
     case 'side':
@@ -43,16 +45,25 @@ function applyFields(point: TestPoint, fields: Partial<TestPoint>): BulkOutcome 
     : { kind: 'changed', point, edited };
 }
 
-function applyUnit(point: TestPoint, unit: string): BulkOutcome {
-  const edited = { ...point, unit };
-  const valueFields = ['nominal', 'minValue', 'maxValue', 'tolValue'] as const;
-  for (const field of valueFields) {
-    const value = point[field];
-    if (value === null || (field === 'tolValue' && point.tolType === 'pct')) continue;
-    edited[field] = convertValue(value, point.unit, unit);
-    if (edited[field] === null) return { kind: 'relabeled', point, edited: { ...point, unit } };
+function applyUnit(point: TestPoint, unit: string, unconvertible: 'skip' | 'relabel'): BulkOutcome {
+  const converted = convertLimits(point, unit);
+  if (converted) return applyFields(point, converted);
+  return unconvertible === 'skip'
+    ? { kind: 'skipped', point, reason: 'notConvertible' }
+    : { kind: 'relabeled', point, edited: { ...point, unit } };
+}
+
+/** Returns null if `limits` has a number that cannot be converted to `unit`. */
+function convertLimits(limits: Limits, unit: string): Limits | null {
+  const converted = { ...limits, unit };
+  for (const field of LIMIT_NUMBER_FIELDS) {
+    const value = limits[field];
+    const isPercentage = field === 'tolValue' && limits.tolType === 'pct';
+    if (value === null || isPercentage) continue;
+    converted[field] = convertValue(value, limits.unit, unit);
+    if (converted[field] === null) return null;
   }
-  return applyFields(point, edited);
+  return converted;
 }
 
 function applyNetVoltage(point: TestPoint, tolerancePercent: number): BulkOutcome {

@@ -25,6 +25,9 @@ interface PointEditRequest {
   createId: () => string;
 }
 
+export const LIMIT_NUMBER_FIELDS = ['nominal', 'tolValue', 'minValue', 'maxValue'] as const;
+export type LimitNumberField = (typeof LIMIT_NUMBER_FIELDS)[number];
+
 const definitionSchema = testPointSchema.omit(['id', 'boardId', 'order', 'archived']);
 
 /**

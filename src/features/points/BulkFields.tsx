@@ -24,6 +24,11 @@ const SCOPES: Segment<BulkFormValues['scope']>[] = [
   { value: 'all', label: 'Overwrite' },
 ];
 
+const UNCONVERTIBLE_CHOICES: Segment<BulkFormValues['unconvertible']>[] = [
+  { value: 'skip', label: 'Leave the point' },
+  { value: 'relabel', label: 'Keep its numbers' },
+];
+
 /** The fields of one kind of edit, bound to the enclosing form. */
 export function BulkFields({ kind }: { kind: BulkEdit['kind'] }): ReactElement {
   switch (kind) {
@@ -36,9 +41,18 @@ export function BulkFields({ kind }: { kind: BulkEdit['kind'] }): ReactElement {
       );
     case 'unit':
       return (
-        <FieldRow>
-          <UnitField isInitiallyOpen />
-        </FieldRow>
+        <>
+          <FieldRow>
+            <UnitField isInitiallyOpen />
+          </FieldRow>
+          <FieldRow>
+            <ChoiceField
+              name="unconvertible"
+              label="If limits don’t convert to this unit"
+              segments={UNCONVERTIBLE_CHOICES}
+            />
+          </FieldRow>
+        </>
       );
     case 'side':
       return (
@@ -62,10 +76,12 @@ export function BulkFields({ kind }: { kind: BulkEdit['kind'] }): ReactElement {
   }
 }
 
+type ChoiceName = 'side' | 'scope' | 'unconvertible';
+
 interface ChoiceFieldProps {
-  name: 'side' | 'scope';
+  name: ChoiceName;
   label: string;
-  segments: Segment<BulkFormValues['side' | 'scope']>[];
+  segments: Segment<BulkFormValues[ChoiceName]>[];
 }
 
 function ChoiceField({ name, label, segments }: ChoiceFieldProps): ReactElement {

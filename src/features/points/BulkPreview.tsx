@@ -20,7 +20,7 @@ interface BulkPreviewProps {
 }
 
 const SECTIONS = [
-  { kind: 'relabeled', title: 'Can’t be converted: the numbers stay as they are', color: 'fail' },
+  { kind: 'relabeled', title: 'Same numbers, different unit', color: 'fail' },
   { kind: 'changed', title: 'Will change', color: 'text' },
   { kind: 'skipped', title: 'Won’t change', color: 'text' },
 ] as const;
@@ -28,8 +28,9 @@ const SECTIONS = [
 const SKIP_MESSAGES: Record<SkipReason, string> = {
   alreadySet: 'Already set',
   hasLimits: 'Has limits',
-  noVoltageInName: 'Not a supply name',
+  noVoltageInName: 'No clear voltage',
   notVoltageUnit: 'Not measured in volts',
+  notConvertible: 'Doesn’t convert',
 };
 
 /** Every key press renders the preview again, so a long section starts shortened. */

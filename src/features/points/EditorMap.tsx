@@ -90,7 +90,7 @@ export function EditorMap(props: EditorMapProps): ReactElement {
 
 function MoveHint({ point }: Pick<MapDot, 'point'>): ReactElement {
   const gesture = point.x === null ? 'Tap the board' : 'Drag the dot';
-  return <Note icon={MoveIcon} text={`${gesture} to place ${point.refDes} on this side`} />;
+  return <Note icon={MoveIcon} text={`${gesture} to place ${point.refDes}`} />;
 }
 
 function PlacementOffer({ data, editor }: EditorMapProps): ReactElement | null {

@@ -98,10 +98,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   surface: { backgroundColor: colors.surface },
   map: { paddingVertical: 6, backgroundColor: colors.background },
-  panel: { gap: 10, paddingTop: 12, borderTopWidth: 1, borderColor: colors.divider },
+  panel: { gap: 10, paddingVertical: 10, borderTopWidth: 1, borderColor: colors.divider },
   details: { paddingTop: 8, paddingBottom: 16 },
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
   title: { flex: 1 },
   hint: { alignSelf: 'center', maxWidth: 360, padding: 24, textAlign: 'center' },
-  footer: { paddingVertical: 10 },
+  footer: { paddingVertical: 8, borderTopWidth: 1, borderColor: colors.divider },
 }));

@@ -94,8 +94,8 @@ const styles = StyleSheet.create({
   stacked: { alignSelf: 'stretch' },
   refDes: { minWidth: 50, flexShrink: 1 },
   signal: { flex: 1 },
-  nominal: { minWidth: 64 },
-  unit: { width: 34 },
-  limits: { width: '23%' },
-  side: { width: 54 },
+  nominal: { minWidth: 64, maxWidth: 96 },
+  unit: { width: 34, flexShrink: 0 },
+  limits: { width: '23%', flexShrink: 0 },
+  side: { width: 54, flexShrink: 0 },
 });

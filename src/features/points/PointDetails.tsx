@@ -56,7 +56,7 @@ function LockedPointActions({ point, actions }: PointDetailsProps): ReactElement
         <FieldCell width={120}>
           <Button
             variant="secondary"
-            label="Archive point"
+            label="Archive"
             onPress={() => {
               actions.remove([point]);
             }}
@@ -85,7 +85,7 @@ function ArchivedPointActions({ data, point, actions }: PointDetailsProps): Reac
         text={
           isDesignatorTaken
             ? `An active point is named ${point.refDes}. Rename or remove it to unarchive this one.`
-            : 'This point is archived, so new sessions leave it out.'
+            : 'New sessions leave archived points out.'
         }
       />
       <FieldRow>

@@ -11,7 +11,6 @@ import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { useHardwareBack } from '../../components/use-hardware-back';
-import { MAX_ACTIVE_POINT_COUNT } from '../../domain/field-limits';
 import { useLayout } from '../../theme/use-layout';
 import { QueryScreen } from '../shell/QueryScreen';
 import { useAppNavigation } from '../shell/routes';
@@ -22,6 +21,7 @@ import type { EditorData } from './editor-data';
 import { useEditorLayout } from './editor-layout';
 import { MapPane } from './MapPane';
 import { NoPointsState } from './NoPointsState';
+import { describeCapacity } from './point-messages';
 import { PointDetails } from './PointDetails';
 import { PointFormScreen } from './PointFormScreen';
 import { PointListPane } from './PointListPane';
@@ -51,10 +51,10 @@ function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const layout = useEditorLayout(board);
   const editor = useEditorState(data, opensNewPoint);
   const actions = usePointActions(data, editor);
   const { mode, point, draft, closePanel } = editor;
+  const layout = useEditorLayout(board, mode.kind === 'form' || mode.kind === 'detail');
   const { isCompact, isSideBySide } = layout;
 
   const coveringDraft = isCompact ? draft : undefined;
@@ -69,7 +69,7 @@ function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
   }
 
   function createBrowsingScreenProps(): Omit<ScreenProps, 'children'> {
-    const count = `${activePoints.length} of ${MAX_ACTIVE_POINT_COUNT}`;
+    const count = describeCapacity(activePoints.length);
     return {
       title: TITLE,
       subtitle: isCompact ? count : `${board.name} · ${count}`,
@@ -129,7 +129,6 @@ function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
                   data={data}
                   editor={editor}
                   width={layout.listWidth}
-                  explainsLocks={!isCompact}
                   onPressPoint={actions.openPoint}
                 />
               </View>
@@ -143,7 +142,7 @@ function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
           editor={editor}
           actions={actions}
           draft={coveringDraft}
-          mapHeight={layout.mapHeight}
+          mapHeight={layout.formMapHeight}
         />
       )}
       {sheetPoint && (

@@ -7,6 +7,7 @@ import type { EditorData } from './editor-data';
 import { EditorMap } from './EditorMap';
 import { FormButtons } from './FormButtons';
 import type { PointDraft } from './point-form';
+import { describeCapacity } from './point-messages';
 import { PointFields } from './PointFields';
 import type { EditorState } from './use-editor-state';
 import type { PointActions } from './use-point-actions';
@@ -39,7 +40,7 @@ export function PointFormScreen(props: PointFormScreenProps): ReactElement {
     <View style={styles.overlay}>
       <Screen
         title={getTitle(draft)}
-        subtitle={data.board.name}
+        subtitle={`${data.board.name} · ${describeCapacity(data.activePoints.length)}`}
         dismissLabel="Cancel"
         onBack={editor.closePanel}
         footer={<FormButtons draft={draft} actions={actions} />}

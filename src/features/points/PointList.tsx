@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FlatList, ViewToken } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 import { Text } from '../../components/Text';
 import type { TestPoint } from '../../domain/types';
@@ -43,7 +42,6 @@ export const PointList = memo(function PointList({
   onMoveToIndex,
 }: PointListProps): ReactElement {
   const rowStyles = useRowStyles();
-  const isAnimated = !useReducedMotion();
   const listRef = useRef<FlatList<TestPoint>>(null);
   const visibleIdsRef = useRef(new Set<string>());
   // A sideways swipe is left to the navigator's back gesture.
@@ -56,7 +54,8 @@ export const PointList = memo(function PointList({
     const index = draftRow ? points.length : points.findIndex(({ id }) => id === highlightedId);
     if (index === -1 || visibleIdsRef.current.has(points[index]?.id ?? '')) return;
     const offset = Math.max(0, index - 1) * metrics.height;
-    listRef.current?.scrollToOffset({ offset, animated: isAnimated });
+    // An animated scroll would mount every row on the way.
+    listRef.current?.scrollToOffset({ offset, animated: false });
   });
   const hasDraftRow = draftRow !== undefined;
   useEffect(scrollToTarget, [scrollToTarget, highlightedId, hasDraftRow, points.length]);

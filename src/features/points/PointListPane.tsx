@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { FilterTabs } from '../../components/FilterTabs';
 import { LockIcon } from '../../components/icons';
 import { SearchField } from '../../components/SearchField';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { matchesSearch } from '../../domain/reading-filter';
 import { createThemedStyles } from '../../theme/use-theme';
 import { DraftRow } from './DraftRow';
@@ -19,8 +19,6 @@ interface PointListPaneProps {
   data: EditorData;
   editor: EditorState;
   width: number;
-  /** Shows the note that explains the lock icons. */
-  explainsLocks: boolean;
   onPressPoint: (pointId: string) => void;
 }
 
@@ -29,7 +27,6 @@ export function PointListPane({
   data,
   editor,
   width,
-  explainsLocks,
   onPressPoint,
 }: PointListPaneProps): ReactElement {
   const { activePoints, archivedPoints, lockedIds } = data;
@@ -41,8 +38,8 @@ export function PointListPane({
   const { orderedPoints, moveToIndex } = usePointOrder(activePoints);
 
   const checkedDesignators = mode.kind === 'select' ? mode.designators : undefined;
-  const hasTabs = archivedPoints.length > 0 && ['browse', 'detail'].includes(mode.kind);
-  const isArchiveShown = hasTabs && tab === 'archived';
+  const hasTabs = archivedPoints.length > 0 && mode.kind !== 'select' && mode.kind !== 'place';
+  const isArchiveShown = hasTabs && !draft && tab === 'archived';
   const tabPoints = isArchiveShown ? archivedPoints : orderedPoints;
   const shownPoints = useMemo(
     () => tabPoints.filter((point) => matchesSearch(point, searchText)),
@@ -54,7 +51,7 @@ export function PointListPane({
     () => (isAdding ? <DraftRow control={form.control} metrics={metrics} /> : undefined),
     [isAdding, form.control, metrics],
   );
-  if (tab === 'archived' && !hasTabs) setTab('active');
+  if (tab === 'archived' && !isArchiveShown) setTab('active');
 
   const areAllChecked = shownPoints.every(({ refDes }) => checkedDesignators?.has(refDes));
   function toggleShownPoints(): void {
@@ -68,37 +65,45 @@ export function PointListPane({
 
   return (
     <View style={styles.pane}>
-      <View style={styles.toolbar}>
-        <SearchField value={searchText} onChange={setSearchText} />
-        {checkedDesignators ? (
-          <Button
-            variant="text"
-            label={areAllChecked && shownPoints.length > 0 ? 'Deselect all' : 'Select all'}
-            isDisabled={shownPoints.length === 0}
-            onPress={toggleShownPoints}
-          />
-        ) : (
-          <Button
-            variant="text"
-            label="Select"
-            isDisabled={isArchiveShown || activePoints.length === 0}
-            onPress={() => {
-              editor.requestMode({ kind: 'select', designators: new Set() });
-            }}
-          />
+      <View style={styles.controls}>
+        <View style={styles.toolbar}>
+          <SearchField value={searchText} onChange={setSearchText} />
+          {checkedDesignators ? (
+            <Button
+              variant="text"
+              label={areAllChecked && shownPoints.length > 0 ? 'Deselect all' : 'Select all'}
+              isDisabled={shownPoints.length === 0}
+              onPress={toggleShownPoints}
+            />
+          ) : (
+            <Button
+              variant="text"
+              label="Select"
+              isDisabled={isArchiveShown || activePoints.length === 0}
+              onPress={() => {
+                editor.requestMode({ kind: 'select', designators: new Set() });
+              }}
+            />
+          )}
+        </View>
+        {hasTabs && (
+          <View style={styles.tabs}>
+            <SegmentedControl
+              segments={[
+                { value: 'active', label: 'Active', count: activePoints.length },
+                { value: 'archived', label: 'Archived', count: archivedPoints.length },
+              ]}
+              value={tab}
+              onChange={(nextTab) => {
+                editor.requestMode({ kind: 'browse' }, () => {
+                  setTab(nextTab);
+                });
+              }}
+            />
+          </View>
         )}
       </View>
-      {hasTabs && (
-        <FilterTabs
-          segments={[
-            { value: 'active', label: 'Active', count: activePoints.length },
-            { value: 'archived', label: 'Archived', count: archivedPoints.length },
-          ]}
-          value={tab}
-          onChange={setTab}
-        />
-      )}
-      {explainsLocks && activePoints.some(({ id }) => lockedIds.has(id)) && (
+      {metrics.layout === 'table' && activePoints.some(({ id }) => lockedIds.has(id)) && (
         <View style={styles.lockNote}>
           <Note
             icon={LockIcon}
@@ -130,9 +135,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: 16,
     paddingRight: 8,
     paddingVertical: 6,
-    borderBottomWidth: 1,
-    borderColor: colors.divider,
   },
+  tabs: { paddingHorizontal: 16, paddingBottom: 6 },
+  controls: { borderBottomWidth: 1, borderColor: colors.divider },
   lockNote: {
     paddingHorizontal: 16,
     paddingVertical: 9,

@@ -1,20 +1,14 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { AccessibilityActionEvent } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '../../components/Icon';
-import {
-  CrosshairIcon,
-  GripVerticalIcon,
-  LockIcon,
-  SquareCheckIcon,
-  SquareIcon,
-} from '../../components/icons';
+import { CrosshairIcon, LockIcon, SquareCheckIcon, SquareIcon } from '../../components/icons';
 import { Touchable } from '../../components/Touchable';
 import { formatPointName } from '../../domain/measured-points';
 import { formatLimits } from '../../domain/reading-format';
 import type { TestPoint } from '../../domain/types';
+import { DragHandle } from './DragHandle';
 import { PointCells } from './PointCells';
 import { useRowStyles } from './row-metrics';
 import type { RowMetrics } from './row-metrics';
@@ -48,7 +42,6 @@ export const PointRow = memo(function PointRow({
   onMoveToIndex,
 }: PointRowProps): ReactElement {
   const styles = useRowStyles();
-  const startDrag = useReorderableDrag();
   const isSelecting = isChecked !== undefined;
 
   function moveRow({ nativeEvent }: AccessibilityActionEvent): void {
@@ -64,12 +57,7 @@ export const PointRow = memo(function PointRow({
       ]}
     >
       {isHighlighted && !isSelecting && <View style={styles.marker} />}
-      {onMoveToIndex && (
-        // Screen readers reorder with the row's accessibility actions instead.
-        <Pressable aria-hidden accessible={false} onPressIn={startDrag} style={styles.leading}>
-          <Icon icon={GripVerticalIcon} color="textTertiary" size={16} />
-        </Pressable>
-      )}
+      {onMoveToIndex && <DragHandle />}
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}
         label={describeRow(point, isLocked)}

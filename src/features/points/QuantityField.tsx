@@ -3,19 +3,18 @@ import { useFormContext } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 import { FormField } from '../../components/FormField';
 import { Text } from '../../components/Text';
+import { LIMIT_NUMBER_FIELDS } from '../../domain/point-changes';
+import type { LimitNumberField } from '../../domain/point-changes';
 import { FieldCell } from './FieldRow';
-import { LIMIT_NUMBER_FIELDS } from './limits-form';
 import type { LimitsFormValues } from './limits-form';
 
-type QuantityName = (typeof LIMIT_NUMBER_FIELDS)[number];
-
 interface QuantityFieldProps {
-  name: QuantityName;
+  name: LimitNumberField;
   label: string;
   unit?: string;
   placeholder?: string;
   /** The field that the return key moves to. */
-  nextName?: QuantityName;
+  nextName?: LimitNumberField;
 }
 
 /** Android's numeric keypad has no letters for "4k7" or "50m". This layout has digits and letters. */

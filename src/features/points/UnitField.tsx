@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { ChevronDownIcon, ChevronUpIcon } from '../../components/icons';
+import { LIMIT_NUMBER_FIELDS } from '../../domain/point-changes';
 import { FieldCell } from './FieldRow';
-import { LIMIT_NUMBER_FIELDS } from './limits-form';
 import type { LimitsFormValues } from './limits-form';
 import { UnitOptions } from './UnitOptions';
 

@@ -11,6 +11,7 @@ import { BLANK_POINT } from './point-form';
 export interface BulkFormValues extends LimitsFormValues {
   side: Side;
   scope: 'withoutLimits' | 'all';
+  unconvertible: 'skip' | 'relabel';
 }
 
 const DEFAULT_TOLERANCE_PERCENT = 5;
@@ -24,6 +25,7 @@ export function createBulkValues(kind: BulkEdit['kind'], firstPoint?: TestPoint)
     }),
     side: firstPoint?.side === 'bottom' ? 'top' : 'bottom',
     scope: 'withoutLimits',
+    unconvertible: 'skip',
   };
 }
 
@@ -32,13 +34,16 @@ export function parseBulkValues(
   values: BulkFormValues,
   decimalSeparator: DecimalSeparator,
 ): { edit: BulkEdit; errors: PointError[] } {
-  const { unit, side, scope } = values;
+  const { unit, side, scope, unconvertible } = values;
   const { limits, errors } = parseLimitsValues(values, BLANK_LIMITS, decimalSeparator);
   switch (kind) {
     case 'side':
       return { edit: { kind, side }, errors: [] };
     case 'unit':
-      return { edit: { kind, unit }, errors: listLimitsErrors({ ...limits, tolType: 'none' }) };
+      return {
+        edit: { kind, unit, unconvertible },
+        errors: listLimitsErrors({ ...limits, tolType: 'none' }),
+      };
     case 'limits':
       return { edit: { kind, limits }, errors: [...errors, ...listLimitsErrors(limits)] };
     case 'netName':

@@ -9,29 +9,41 @@ export interface EditorLayout {
   isSideBySide: boolean;
   listWidth: number;
   mapHeight: number;
+  /** Height of the map inside the phone's form. */
+  formMapHeight: number;
   gutter: number;
 }
 
 const MAX_LIST_WIDTH = 540;
 const MIN_MAP_HEIGHT = 120;
+const RULER_HEIGHT = 24;
 /** Height of the header, the side selector and the whole form on a tablet. */
 const TABLET_CONTROLS_HEIGHT = 484;
 
-export function useEditorLayout({ outlineWidth, outlineHeight }: Outline): EditorLayout {
+/** `hasPanel`: a form or a point's details are shown with the map. */
+export function useEditorLayout(outline: Outline, hasPanel: boolean): EditorLayout {
   const { width, height } = useWindowDimensions();
   const { size, gutter } = useLayout();
+  const isCompact = size === 'compact';
   const isSideBySide = size === 'expanded' || width > height;
   const listWidth = isSideBySide ? Math.min(MAX_LIST_WIDTH, Math.round(width * 0.46)) : width;
-  const mapWidth = (isSideBySide ? width - listWidth : width) - 2 * gutter;
-  const fullHeight = (mapWidth * outlineHeight) / outlineWidth;
-  const availableHeight = isSideBySide
-    ? Math.max(height - TABLET_CONTROLS_HEIGHT, height * 0.4)
-    : height * 0.28;
+
+  function getMaxMapHeight(): number {
+    if (!isSideBySide) return height * 0.28;
+    return hasPanel ? Math.max(height - TABLET_CONTROLS_HEIGHT, height * 0.4) : height * 0.62;
+  }
+
+  function fitMapHeight(paneWidth: number, maxHeight: number): number {
+    const boardHeight = ((paneWidth - 2 * gutter) * outline.outlineHeight) / outline.outlineWidth;
+    return Math.round(Math.max(MIN_MAP_HEIGHT, Math.min(boardHeight + RULER_HEIGHT, maxHeight)));
+  }
+
   return {
-    isCompact: size === 'compact',
+    isCompact,
     isSideBySide,
     listWidth,
-    mapHeight: Math.round(Math.max(MIN_MAP_HEIGHT, Math.min(fullHeight + 24, availableHeight))),
+    mapHeight: fitMapHeight(isSideBySide ? width - listWidth : width, getMaxMapHeight()),
+    formMapHeight: fitMapHeight(width, height * 0.45),
     gutter,
   };
 }

@@ -1,14 +1,11 @@
-import type { FieldErrors, FieldValues, ResolverResult } from 'react-hook-form';
+import type { FieldError, FieldErrors, FieldValues, ResolverResult } from 'react-hook-form';
 import { formatDecimal } from '../../domain/decimal-format';
 import { findLimitsError } from '../../domain/limits';
-import { normalizeLimits } from '../../domain/point-changes';
-import type { PointError } from '../../domain/point-changes';
+import { LIMIT_NUMBER_FIELDS, normalizeLimits } from '../../domain/point-changes';
+import type { LimitNumberField, PointError } from '../../domain/point-changes';
 import { parseQuantity } from '../../domain/quantity';
 import type { DecimalSeparator } from '../../domain/quantity';
 import type { Limits, ToleranceType } from '../../domain/types';
-
-export const LIMIT_NUMBER_FIELDS = ['nominal', 'tolValue', 'minValue', 'maxValue'] as const;
-type LimitNumberField = (typeof LIMIT_NUMBER_FIELDS)[number];
 
 export interface LimitsFormValues extends Record<LimitNumberField, string> {
   unit: string;
@@ -98,7 +95,7 @@ export function createResolverResult<Values extends FieldValues, Output>(
   errors: readonly PointError[],
 ): ResolverResult<Values, Output> {
   if (errors.length === 0) return { values: output, errors: {} };
-  const fieldErrors: FieldErrors = {};
+  const fieldErrors: Partial<Record<string, FieldError>> = {};
   for (const { field, message } of errors) fieldErrors[field] ??= { type: 'validate', message };
   return { values: {}, errors: fieldErrors as FieldErrors<Values> };
 }

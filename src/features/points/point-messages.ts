@@ -15,6 +15,10 @@ export const BULK_EDIT_TITLES: Record<BulkEdit['kind'], string> = {
 
 export const BOARD_FULL_MESSAGE = `A board holds at most ${MAX_ACTIVE_POINT_COUNT} points. Remove one first.`;
 
+export function describeCapacity(activePointCount: number): string {
+  return `${activePointCount} of ${MAX_ACTIVE_POINT_COUNT}`;
+}
+
 export function describeRefusal(result: Exclude<PointResult, { kind: 'ok' }>): string {
   switch (result.kind) {
     case 'invalid':
