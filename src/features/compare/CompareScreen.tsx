@@ -8,7 +8,7 @@ import { DiamondIcon, MapIcon, ShareIcon, ShieldXIcon } from '../../components/i
 import { Screen } from '../../components/Screen';
 import { useLayout } from '../../theme/use-layout';
 import { ExportSheet } from '../export/ExportSheet';
-import { useSessionView } from '../sessions/session-view';
+import { useSessionView } from '../sessions/use-session-view';
 import type { SessionView } from '../sessions/session-view';
 import { describeUnavailableBaseline } from '../shell/baseline-messages';
 import { IntegrityBanner } from '../shell/IntegrityBanner';

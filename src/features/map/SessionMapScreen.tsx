@@ -7,7 +7,7 @@ import { ArrowLeftRightIcon, ShareIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import { useLayout } from '../../theme/use-layout';
 import { ExportSheet } from '../export/ExportSheet';
-import { useSessionView } from '../sessions/session-view';
+import { useSessionView } from '../sessions/use-session-view';
 import { IntegrityBanner } from '../shell/IntegrityBanner';
 import { QueryScreen } from '../shell/QueryScreen';
 import type { RouteProps } from '../shell/routes';

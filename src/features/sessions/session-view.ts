@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { compareSessions } from '../../domain/comparison';
 import type { Comparison } from '../../domain/comparison';
 import { listMeasuredPoints } from '../../domain/measured-points';
@@ -8,8 +7,6 @@ import type { Baseline } from '../../storage/baseline';
 import type { Database } from '../../storage/database';
 import { readSessionContent } from '../../storage/session-content';
 import type { CheckedSession } from '../../storage/session-content';
-import { useQuery } from '../shell/use-query';
-import type { Query } from '../shell/use-query';
 
 export interface SessionView {
   content: CheckedSession;
@@ -32,8 +29,4 @@ export async function readSessionView(
     baseline,
     comparison: baseline.kind === 'available' ? compareSessions(content, baseline.content) : null,
   };
-}
-
-export function useSessionView(sessionId: string): Query<SessionView | null> {
-  return useQuery(useCallback((database) => readSessionView(database, sessionId), [sessionId]));
 }
