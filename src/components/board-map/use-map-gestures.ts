@@ -105,6 +105,7 @@ export function useMapGestures(options: MapGestureOptions): ComposedGesture {
     }
 
     const pinch = Gesture.Pinch()
+      .withTestId('board-map-pinch')
       .onTouchesDown(trackMidpoint)
       .onTouchesMove(trackMidpoint)
       .onStart(({ scale }) => {
