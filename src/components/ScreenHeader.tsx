@@ -106,7 +106,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   wideHeader: { minHeight: 56, paddingHorizontal: 14 },
   // The spacers centre the title between unequal sides, and shrink before the title does.
-  spacer: { flexGrow: 1, flexShrink: 1000 },
+  spacer: { flexGrow: 1, flexShrink: 1e6 },
   actions: { flexDirection: 'row', alignItems: 'center' },
   wideActions: { gap: 8 },
   titles: { flexShrink: 1, paddingHorizontal: 4 },

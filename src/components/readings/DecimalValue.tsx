@@ -26,4 +26,4 @@ export function DecimalValue({ text, color, font }: DecimalValueProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ value: { flexShrink: 1 } });
+const styles = StyleSheet.create({ value: { flexShrink: 1, minWidth: 0 } });

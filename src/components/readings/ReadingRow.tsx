@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ComparedPoint } from '../../domain/comparison';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
-import { formatLimits } from '../../domain/reading-format';
+import { formatLimits, formatReadingValue } from '../../domain/reading-format';
 import { createThemedStyles } from '../../theme/use-theme';
 import { Icon } from '../Icon';
 import { MessageSquareTextIcon } from '../icons';
@@ -27,6 +27,9 @@ interface ReadingRowProps {
   onPress: (pointId: string) => void;
 }
 
+/** Characters of value and unit. In a compact row, a longer value takes the gauge's width. */
+const MAX_VALUE_LENGTH_BESIDE_GAUGE = 12;
+
 export const ReadingRow = memo(function ReadingRow({
   measured,
   baseline,
@@ -40,6 +43,7 @@ export const ReadingRow = memo(function ReadingRow({
   const hasLargeText = useHasLargeText();
   const isWide = layout === 'wide' && !hasLargeText;
   const note = reading?.note ?? '';
+  const valueLength = formatReadingValue(reading, point.unit).length + point.unit.length;
 
   const name = (
     <View style={isWide ? wideColumns.name : styles.compactName}>
@@ -56,6 +60,7 @@ export const ReadingRow = memo(function ReadingRow({
     <Text
       variant={isWide ? 'signal' : 'signalSmall'}
       color="textTertiary"
+      numberOfLines={2}
       style={isWide && wideColumns.limits}
     >
       {formatLimits(point)}
@@ -110,7 +115,7 @@ export const ReadingRow = memo(function ReadingRow({
               {name}
               {limits}
             </View>
-            {!hasLargeText && gauge}
+            {!hasLargeText && valueLength <= MAX_VALUE_LENGTH_BESIDE_GAUGE && gauge}
             {value}
           </>
         )}
@@ -150,7 +155,7 @@ const useStyles = createThemedStyles((colors) => ({
   compactTexts: { flex: 1, paddingLeft: 2 },
   compactName: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   compactGauge: { width: '16%' },
-  refDes: { maxWidth: '100%' },
+  refDes: { flexShrink: 0, maxWidth: '100%' },
   signal: { flexShrink: 1 },
   note: {
     flexDirection: 'row',

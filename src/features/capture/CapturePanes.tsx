@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '../../components/IconButton';
 import { MapIcon } from '../../components/icons';
+import { useHasLargeText } from '../../components/readings/reading-columns';
 import { ReadingTableHeader } from '../../components/readings/ReadingTableHeader';
 import { createThemedStyles } from '../../theme/use-theme';
 import type { CaptureEditor } from './capture-editor';
@@ -35,10 +36,13 @@ const MIN_SOFT_KEYBOARD_HEIGHT = 100;
 export function CapturePanes(props: CapturePanesProps): ReactElement {
   const { editor, data, actions, isInteractive, onNote } = props;
   const styles = useStyles();
-  const { hasTwoPanes, hasMap, isWide } = useCaptureLayout();
+  const { hasTwoPanes, hasMap, isWide, isDense } = useCaptureLayout();
+  const hasLargeText = useHasLargeText();
   const hasSoftKeyboard = useKeyboardState(
     ({ isVisible, height }) => isVisible && height >= MIN_SOFT_KEYBOARD_HEIGHT,
   );
+  // The menu offers Update points too.
+  const hasRoomForOffer = !hasSoftKeyboard && !(isDense && hasLargeText);
   const inputRef = useRef<TextInput>(null);
 
   const focusInput = useCallback(() => {
@@ -76,7 +80,7 @@ export function CapturePanes(props: CapturePanesProps): ReactElement {
       <View style={styles.fill}>
         <CaptureBanner
           editor={editor}
-          isUpdateOffered={data.isSnapshotOutdated && !hasSoftKeyboard}
+          isUpdateOffered={data.isSnapshotOutdated && hasRoomForOffer}
           onUpdatePoints={actions.updatePoints}
         />
         {!hasSoftKeyboard && <CaptureProgress editor={editor} />}

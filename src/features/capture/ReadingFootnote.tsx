@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   facts: { justifyContent: 'space-between' },
   baseline: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   mark: { marginLeft: 2, marginRight: -2 },
-  fact: { flexShrink: 1 },
+  fact: { flexShrink: 1, minWidth: 0 },
 });

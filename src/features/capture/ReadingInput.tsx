@@ -6,7 +6,6 @@ import { Icon } from '../../components/Icon';
 import { InfoIcon, Undo2Icon } from '../../components/icons';
 import { ToleranceGauge } from '../../components/readings/ToleranceGauge';
 import { STATUS_LABELS, StatusIcon } from '../../components/StatusIcon';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint, Status } from '../../domain/measured-points';
@@ -106,9 +105,9 @@ export function ReadingInput(props: ReadingInputProps): ReactElement | null {
           contentContainerStyle={styles.instructionContent}
         >
           <Icon icon={InfoIcon} color="textTertiary" size={16} />
-          <Text variant="detail" color="textSecondary" style={styles.name}>
+          <PanelText color="textSecondary" numberOfLines={undefined} style={styles.name}>
             {point.instruction}
-          </Text>
+          </PanelText>
         </ScrollView>
       )}
     </View>
@@ -123,7 +122,12 @@ function Verdict({ measured }: { measured: MeasuredPoint }): ReactElement | null
     <View accessible aria-live="polite" style={styles.verdict}>
       <PanelText style={styles.margin}>{formatMargin(measured.point, measured.reading)}</PanelText>
       <StatusIcon status={status} size={20} />
-      <PanelText variant="body" font="semiBold" color={VERDICT_COLORS[status]}>
+      <PanelText
+        variant="body"
+        font="semiBold"
+        color={VERDICT_COLORS[status]}
+        style={styles.verdictLabel}
+      >
         {STATUS_LABELS[status]}
       </PanelText>
     </View>
@@ -142,6 +146,7 @@ const useStyles = createThemedStyles((colors) => ({
   heading: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: 8 },
   name: { flex: 1 },
   verdict: { maxWidth: '66%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  verdictLabel: { flexShrink: 0 },
   margin: { flexShrink: 1 },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   gauge: { width: '50%' },

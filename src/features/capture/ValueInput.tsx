@@ -69,6 +69,8 @@ export function ValueInput({
         }}
         showSoftInputOnFocus={false}
         submitBehavior="submit"
+        // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web has no submitBehavior.
+        blurOnSubmit={false}
         returnKeyType="next"
         autoCapitalize="none"
         autoComplete="off"

@@ -5,7 +5,7 @@ import { TaskQueue } from '../../storage/task-queue';
 export type SaveStatus = 'saved' | 'saving' | 'failed';
 
 /** Leaves 50 ms of the 300 ms budget for the write itself. */
-export const AUTOSAVE_DELAY_MS = 250;
+const AUTOSAVE_DELAY_MS = 250;
 
 /** Holds each entry until a write of that exact entry has committed. */
 export class Autosave {

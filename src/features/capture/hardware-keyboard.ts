@@ -22,7 +22,7 @@ export class HardwareKeyboard {
       timeMs - lastChange.timeMs < NATIVE_LAG_MS && nativeText.slice(0, -1) === lastChange.text;
     if (isLagging && lastChange.text !== '')
       return { kind: 'characters', text: nativeText.slice(-1) };
-    return nativeText.startsWith(shownText)
+    return nativeText.length > shownText.length && nativeText.startsWith(shownText)
       ? { kind: 'characters', text: nativeText.slice(shownText.length) }
       : { kind: 'replaceAll', text: nativeText };
   }

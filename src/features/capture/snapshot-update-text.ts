@@ -10,15 +10,6 @@ export interface UpdateSection {
   items: { name: string; detail: string }[];
 }
 
-const LIMIT_FIELDS: PointField[] = [
-  'unit',
-  'tolType',
-  'nominal',
-  'tolValue',
-  'minValue',
-  'maxValue',
-];
-
 /** Returns the non-empty sections of the confirmation, losses first. */
 export function listUpdateSections(update: SnapshotUpdate): UpdateSection[] {
   const { name, revisionLabel, outlineWidth, outlineHeight } = update.content.session.boardSnapshot;
@@ -64,9 +55,13 @@ function describeChange({ before, after, fields }: ChangedPoint): string {
   function hasChanged(...candidates: PointField[]): boolean {
     return candidates.some((field) => fields.includes(field));
   }
+  const limitsBefore = formatLimits(before.point);
+  const limitsAfter = formatLimits(after.point);
   const description = joinPresent([
     hasChanged('refDes', 'signalName') && `was ${formatPointName(before.point)}`,
-    hasChanged(...LIMIT_FIELDS) && `${formatLimits(before.point)} → ${formatLimits(after.point)}`,
+    limitsBefore !== limitsAfter && `${limitsBefore} → ${limitsAfter}`,
+    hasChanged('unit') && 'new unit',
+    limitsBefore === limitsAfter && hasChanged('nominal') && 'new nominal',
     after.reading && after.result !== before.result && `${before.result} becomes ${after.result}`,
     hasChanged('side', 'x', 'y') && 'moved',
     hasChanged('instruction') && 'new instruction',
