@@ -8,6 +8,11 @@ await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
 const { App } = await import('../src/App');
 
 const services = createBrowserServices();
+if (new URLSearchParams(location.search).has('sample')) {
+  const { restoreSample } = await import('./restore-sample');
+  // If the database cannot be opened, the app starts anyway and shows its own error screen.
+  await restoreSample(services).catch(console.error);
+}
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html has no element with id "root"');
 createRoot(rootElement).render(<App services={services} />);
