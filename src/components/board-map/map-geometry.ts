@@ -74,7 +74,7 @@ export function computeFrame(
   };
 }
 
-export function clampZoom(frame: MapFrame, zoom: number): number {
+function clampZoom(frame: MapFrame, zoom: number): number {
   return clamp(zoom, 1, Math.max(MIN_ZOOM_LIMIT, MAX_SCALE / frame.fitScale));
 }
 
@@ -85,7 +85,7 @@ function clampCenter(center: number, boardLength: number, areaLength: number): n
 }
 
 /** Keeps the board in view, and centred on an axis along which it fits. */
-export function clampViewport(frame: MapFrame, viewport: Viewport): Viewport {
+function clampViewport(frame: MapFrame, viewport: Viewport): Viewport {
   const zoom = clampZoom(frame, viewport.zoom);
   const scale = frame.fitScale * zoom;
   return {

@@ -4,7 +4,7 @@ import { formatDecimal } from '../../domain/decimal-format';
 import { getBounds } from '../../domain/limits';
 import type { Limits } from '../../domain/types';
 
-export interface AxisTick {
+interface AxisTick {
   /** A fraction of the plot's height, from the top. */
   y: number;
   /** Empty when it would overlap a more important label. */

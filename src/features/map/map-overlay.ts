@@ -5,7 +5,7 @@ import { formatShift } from '../../domain/difference-format';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import { formatAbsoluteChange, formatMeasurement, formatPercentChange } from './point-text';
 
-export interface Highlight {
+interface Highlight {
   measured: MeasuredPoint;
   valueText: string;
   /** The shift, or the percent change of a point without one. */
