@@ -15,6 +15,7 @@ import { assignColumn } from '../../formats/import/columns';
 import { detectLengthUnit } from '../../formats/import/lengths';
 import { getCell } from '../../formats/import/point-table';
 import type { ColumnField, PointTable } from '../../formats/import/point-table';
+import { BARE_TOLERANCE_ADVICE } from '../../formats/import/read-limits';
 import { createThemedStyles } from '../../theme/use-theme';
 import { ChoiceField } from './ChoiceField';
 import type { ImportDraft } from './use-import-draft';
@@ -58,6 +59,9 @@ export function ColumnsStep({ table, draft, onDone }: ColumnsStepProps): ReactEl
   const { options, setOptions } = draft;
   const { columns } = options;
   const [openEntry, setOpenEntry] = useState<FieldEntry | null>(null);
+  const hasBareTolerances =
+    options.bareToleranceType !== null ||
+    draft.refusedRows.some(({ reason }) => reason.endsWith(BARE_TOLERANCE_ADVICE));
 
   function closeSheet(): void {
     setOpenEntry(null);
@@ -87,7 +91,7 @@ export function ColumnsStep({ table, draft, onDone }: ColumnsStepProps): ReactEl
               message="Every point needs one, such as TP1. The other fields are optional."
             />
           )}
-          {columns.tolerance !== undefined && columns.toleranceType === undefined && (
+          {hasBareTolerances && (
             <View style={styles.setting}>
               <ChoiceField
                 label="A tolerance that is only a number, such as 5, is"

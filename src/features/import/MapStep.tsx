@@ -69,7 +69,7 @@ export function MapStep({ draft, dots, onDone }: MapStepProps): ReactElement {
           hint={
             options.lengthUnit === null
               ? 'The file names no unit. Check the size of the outline.'
-              : undefined
+              : 'A coordinate written with its own unit keeps it.'
           }
           segments={UNIT_SEGMENTS}
           value={options.lengthUnit ?? 'mm'}
@@ -79,7 +79,7 @@ export function MapStep({ draft, dots, onDone }: MapStepProps): ReactElement {
         />
         {options.columns.side === undefined && (
           <ChoiceField
-            label="This file lists the"
+            label="The parts in this file are on the"
             segments={SIDE_SEGMENTS}
             value={options.defaultSide ?? 'top'}
             onChange={(defaultSide) => {

@@ -20,6 +20,8 @@ interface PreviewSummaryProps {
   onOpenStep: (step: 'columns' | 'map') => void;
 }
 
+const THUMBNAIL_HEIGHT = 92;
+const MAX_THUMBNAIL_WIDTH = 152;
 const EXISTING_SEGMENTS = [
   { value: 'skip', label: 'Skip' },
   { value: 'update', label: 'Update' },
@@ -67,8 +69,11 @@ export function PreviewSummary(props: PreviewSummaryProps): ReactElement {
             outline={outline}
             dots={dots}
             side={bottomCount > topCount ? 'bottom' : 'top'}
-            width={152}
-            height={92}
+            width={Math.min(
+              MAX_THUMBNAIL_WIDTH,
+              (THUMBNAIL_HEIGHT * outline.outlineWidth) / outline.outlineHeight,
+            )}
+            height={THUMBNAIL_HEIGHT}
           />
         )}
         <View style={styles.counts}>
@@ -85,7 +90,7 @@ export function PreviewSummary(props: PreviewSummaryProps): ReactElement {
           )}
           <Text variant="detail" color="textTertiary">
             {topCount} top, {bottomCount} bottom
-            {hasPositions && ` · ${options.lengthUnit ?? 'mm assumed'}`}
+            {hasPositions && ` · ${options.lengthUnit ?? 'mm\u00A0assumed'}`}
             {request.flipsBottomX && bottomCount > 0 && ' · bottom X flipped'}
           </Text>
         </View>

@@ -15,7 +15,7 @@ export type PreviewItem = { key: string } & (
 /** More refused rows would push the points off the screen, so the rest are behind a button. */
 const COLLAPSED_REFUSED_COUNT = 3;
 const NO_TEST_POINTS_NOTE =
-  'No designator starts with TP. Placement files often omit test points; an IPC-D-356 netlist has them. Any part below can be imported.';
+  'No designator starts with TP, so select the parts to measure. If a placement file omits your test points, export an IPC-D-356 netlist.';
 
 export function listPreviewItems(
   { refusedRows, testPoints, otherParts }: ImportDraft,

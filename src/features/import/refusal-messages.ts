@@ -3,13 +3,15 @@ import type { PickedPointFile } from '../../commands/import-file';
 
 type RefusalReason = Extract<PickedPointFile, { kind: 'refused' }>['reason'];
 
+const EXPORT_LESS = 'Export only the test points, or a placement file, and pick that.';
 const PICK_INSTEAD = 'Pick a CSV table, a placement file or an IPC-D-356 netlist.';
 
 export const REFUSAL_MESSAGES: Record<RefusalReason, { title: string; advice: string }> = {
   tooLarge: {
     title: `This file is over ${MAX_IMPORT_MEGABYTES} MB`,
-    advice: 'Export only the test points, or a placement file, and pick that.',
+    advice: EXPORT_LESS,
   },
+  tooManyLines: { title: 'This file has too many rows', advice: EXPORT_LESS },
   empty: { title: 'This file is empty', advice: 'Export it again, then pick the new file.' },
   workbook: {
     title: 'This is a workbook or a ZIP archive',

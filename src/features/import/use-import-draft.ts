@@ -9,7 +9,6 @@ import { isWritten, planRows } from '../../formats/import/plan-import';
 import type { ImportChoices, PlannedRow } from '../../formats/import/plan-import';
 import type { ReadOptions } from '../../formats/import/point-table';
 import { readRows } from '../../formats/import/read-rows';
-import type { ReadRowsResult } from '../../formats/import/read-rows';
 
 export interface ImportTarget {
   board: Board;
@@ -34,25 +33,23 @@ export interface ImportDraft {
   selectRows: (rows: readonly PlannedRow[], isSelected: boolean) => void;
 }
 
-const NO_ROWS: ReadRowsResult = { rows: [], refusedRows: [] };
-
 export function useImportDraft(
   { board, activePoints }: ImportTarget,
-  { table, options: detectedOptions }: PointFile,
+  file: PointFile,
 ): ImportDraft {
-  const [options, setOptions] = useState(detectedOptions);
+  const [options, setOptions] = useState(file.options);
   const [choices, setAllChoices] = useState<Partial<ImportChoices>>({});
   // Keyed by row number, so that the selection survives a change of columns or units.
   const [selection, setSelection] = useState<ReadonlyMap<number, boolean>>(new Map());
 
   const { parts, candidates, isBottomNegated } = useMemo(() => {
-    const result = options.columns.refDes === undefined ? NO_ROWS : readRows(table, options);
+    const result = options === file.options ? file : readRows(file.table, options);
     return {
       parts: result.rows,
-      candidates: listCandidates(result, table.format),
+      candidates: listCandidates(result, file.table.format),
       isBottomNegated: detectNegatedBottomX(board, activePoints, result.rows),
     };
-  }, [table, options, board, activePoints]);
+  }, [file, options, board, activePoints]);
 
   const { flipsBottomX = isBottomNegated, existingPoints = 'skip' } = choices;
   const { frame, testPoints, otherParts } = useMemo(() => {
@@ -86,7 +83,7 @@ export function useImportDraft(
     refusedRows: candidates.refusedRows,
     selectedRows: new Set(selectedRows),
     writtenRows: selectedRows.filter(isWritten),
-    hasChanges: options !== detectedOptions || selection.size > 0,
+    hasChanges: options !== file.options || selection.size > 0,
     setOptions,
     setChoices: (changed) => {
       setAllChoices({ ...choices, ...changed });

@@ -55,14 +55,15 @@ function namePads(pads: PointRow[]): PointRow[] {
     if (!firstNets.has(refDes)) firstNets.set(refDes, signalName);
     if (firstNets.get(refDes) !== signalName) multiNetParts.add(refDes);
   }
-  const padsByKey = new Map<string, PointRow>();
-  for (const pad of partPads) {
-    const refDes = multiNetParts.has(pad.refDes) ? `${pad.refDes}.${pad.pin}` : pad.refDes;
-    // One name on two nets stays twice, and is then reported as a duplicate.
-    const key = `${refDes}\n${pad.signalName}`;
-    if (!padsByKey.has(key)) padsByKey.set(key, { ...pad, refDes });
-  }
-  return [...padsByKey.values()];
+  const netsByKey = new Map<string, Set<string>>();
+  return partPads.flatMap((pad) => {
+    const name = multiNetParts.has(pad.refDes) ? `${pad.refDes}.${pad.pin}` : pad.refDes;
+    const nets = netsByKey.get(getDesignatorKey(name)) ?? new Set();
+    if (nets.has(pad.signalName)) return [];
+    netsByKey.set(getDesignatorKey(name), nets.add(pad.signalName));
+    // The format cuts designators to six characters and pins to four, so names can collide.
+    return { ...pad, refDes: nets.size === 1 ? name : `${name}#${nets.size}` };
+  });
 }
 
 function findLengthError({ refDes, signalName, instruction, limits }: PointRow): string | null {

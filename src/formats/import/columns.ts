@@ -1,4 +1,4 @@
-import { getCell } from './point-table';
+import { getCell, LIMIT_FIELDS } from './point-table';
 import type { ColumnField, ColumnIndexes, PointTable } from './point-table';
 
 type NamePatterns = Partial<Record<ColumnField, RegExp[]>>;
@@ -82,10 +82,13 @@ export function matchColumnNames(names: readonly string[]): ColumnIndexes {
   const patternsByField = hasRotationColumn(names) ? PLACEMENT_PATTERNS : TABLE_PATTERNS;
   const columns: ColumnIndexes = {};
   for (const [field, patterns] of Object.entries(patternsByField)) {
-    const index = patterns
-      .map((pattern) => keys.findIndex((key) => pattern.test(key)))
-      .find((candidate) => candidate >= 0);
-    if (index !== undefined) columns[field as ColumnField] = index;
+    const [index, secondIndex] =
+      patterns
+        .map((pattern) => keys.flatMap((key, keyIndex) => (pattern.test(key) ? keyIndex : [])))
+        .find((indexes) => indexes.length > 0) ?? [];
+    // Taking "+Tol" and dropping "-Tol" would give wrong limits, so the user chooses.
+    const isAmbiguous = secondIndex !== undefined && LIMIT_FIELDS.some((name) => name === field);
+    if (index !== undefined && !isAmbiguous) columns[field as ColumnField] = index;
   }
   return columns;
 }
@@ -102,6 +105,8 @@ export function matchColumns(table: PointTable): ColumnIndexes {
     if (index >= 0) columns[field] = index;
   }
 
+  // In a placement file "Name" is the part, and packages such as "R0402" look like designators.
+  if (table.format === 'placement') matchUnusedColumn('refDes', (index) => keys[index] === 'name');
   // "ID" may number the rows, beside a column of real designators.
   if (columns.refDes !== undefined && keys[columns.refDes] === 'id') delete columns.refDes;
   matchUnusedColumn('refDes', (index) => holdsDesignators(table, index));

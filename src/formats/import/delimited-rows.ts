@@ -1,33 +1,55 @@
 import Papa from 'papaparse';
 import type { TableRow } from './point-table';
 
-export interface DelimitedRecord {
+interface DelimitedRecord {
   cells: string[];
   /** The record's text, without its final line break. */
   source: string;
   hasStrayQuotes: boolean;
 }
 
-/** Papa searches the rest of its input after each quoted cell; chunks keep that cost linear. */
-const CHUNK_LENGTH = 65536;
+const MIN_BLOCK_LENGTH = 4000;
+const MAX_BLOCK_LENGTH = 16000;
 
 /** `text` must have LF line breaks. */
 export function splitRecords(text: string, delimiter: string): DelimitedRecord[] {
-  // Papa opens a quoted cell only directly after the delimiter.
-  const input = text.replace(/([,;|\t]) +"(?!")/g, '$1"');
   const records: DelimitedRecord[] = [];
-  let offset = 0;
-  Papa.parse<string[]>(input, {
-    delimiter,
-    newline: '\n',
-    chunkSize: CHUNK_LENGTH,
-    step: ({ data, errors, meta }) => {
-      const source = input.slice(offset, meta.cursor).replace(/\n$/, '');
-      records.push({ cells: data, source, hasStrayQuotes: errors.length > 0 });
-      offset = meta.cursor;
-    },
-  });
+  // Papa opens a quoted cell only directly after the delimiter.
+  for (const block of splitBlocks(text.replace(/([,;|\t]) +"(?!")/g, '$1"'))) {
+    let offset = 0;
+    Papa.parse<string[]>(block, {
+      delimiter,
+      newline: '\n',
+      step: ({ data, errors, meta }) => {
+        const source = block.slice(offset, meta.cursor);
+        offset = meta.cursor;
+        // After the block's last line break, Papa reports one more record without any text.
+        if (source === '') return;
+        const hasStrayQuotes = errors.length > 0;
+        records.push({ cells: data, source: source.replace(/\n$/, ''), hasStrayQuotes });
+      },
+    });
+  }
   return records;
+}
+
+/**
+ * On stray quotes Papa's cost is quadratic in its input, so it gets blocks of whole lines.
+ * A block ends outside quotes, unless an unclosed one makes it reach `MAX_BLOCK_LENGTH`.
+ */
+function splitBlocks(text: string): string[] {
+  const blocks: string[] = [];
+  let block = '';
+  let quoteCount = 0;
+  for (const line of text.split('\n')) {
+    block += `${line}\n`;
+    quoteCount += line.split('"').length - 1;
+    if (block.length < (quoteCount % 2 === 0 ? MIN_BLOCK_LENGTH : MAX_BLOCK_LENGTH)) continue;
+    blocks.push(block);
+    block = '';
+    quoteCount = 0;
+  }
+  return [...blocks, block];
 }
 
 /** Returns one row for `record`, or one per line when a stray quote joined several lines. */
@@ -42,7 +64,10 @@ export function resolveRecord(
   if (isIntact) return [{ cells, isMalformed: false }];
   return source.split('\n').map((line) => {
     const lineCells = splitWithoutEscapes(line, delimiter);
-    const isMalformed = lineCells.length < columnCount || hasSurplusCells(lineCells, columnCount);
+    const isMalformed =
+      lineCells.length < columnCount ||
+      hasSurplusCells(lineCells, columnCount) ||
+      lineCells.some((cell) => cell.startsWith('"'));
     return { cells: lineCells, isMalformed };
   });
 }

@@ -1,10 +1,10 @@
 import { getPrefixExponent, parseUnit } from '../../domain/units';
+import { getColumnKey, getColumnUnit } from './columns';
 import { quoteCell, RowError } from './point-table';
-
-export type TermName = 'nominal' | 'tolerance' | 'min' | 'max';
+import type { LimitField } from './point-table';
 
 /** The unparsed numbers in one cell. A tolerance keeps its leading "±". */
-export type TermTexts = Partial<Record<TermName, string>>;
+type TermTexts = Partial<Record<LimitField, string>>;
 
 const PLUS_MINUS_PATTERN = /\+\s?\/?\s?[-−]/;
 const MAXIMUM_PATTERN = /^(?:<=?|≤|max\.?\s)(.+)$|^(.+)\smax\.?$/i;
@@ -15,7 +15,18 @@ const RANGE_PATTERN = /^(.*?)(?:\.{2,3}|…|\sto\s|~)(.*)$/i;
 const DASH_RANGE_PATTERN = /^(.*?\d(?:\s?[^\d\seE.,+\-–][^\d\s\-–]*)?)\s*[-–]\s*(.*\d.*)$/;
 const SUFFIX_PATTERN = /^[-+−]?\s*[\d.,]+(?:e[-+]?\d+)?\s*(.*)$/i;
 /** Units without SI prefixes that are recognized after a number. */
-const OTHER_UNIT_PATTERN = /^(°[CF]|%|dB[a-zµ]*|ppm|rpm|V(dc|ac|pp|rms))$/i;
+const OTHER_UNIT_PATTERN = /^(°[CF]|%|dB[a-zµ]*|ppm|rpm|[mµuk]?V(dc|ac|pp|rms))$/i;
+const UNIT_SPELLINGS: [RegExp, string][] = [
+  [/^micro/i, 'µ'],
+  [/^milli/i, 'm'],
+  [/^kilo/i, 'k'],
+  [/^mega/i, 'M'],
+  [/v(olts?)?$/i, 'V'],
+  [/amp(ere)?s?$/i, 'A'],
+  [/watts?$/i, 'W'],
+  [/hertz$/i, 'Hz'],
+  [/\s?(r|ohms?)$/i, 'Ω'],
+];
 
 /** Splits a Nominal or Tolerance cell, either of which may hold a whole limit. */
 export function splitLimitCell(cell: string, name: 'nominal' | 'tolerance'): TermTexts {
@@ -55,6 +66,22 @@ export function getSuffix(text: string): string {
 
 /** Returns `text` as the unit of a point, or '' when it is not known to be a unit. */
 export function recognizeUnit(text: string): string {
-  if (parseUnit(text)) return text.replace(/\s?(r|ohms?)$/i, 'Ω').replace(/v$/, 'V');
+  const symbol = UNIT_SPELLINGS.reduce(
+    (spelling, [pattern, replacement]) => spelling.replace(pattern, replacement),
+    text,
+  );
+  if (parseUnit(symbol)) return symbol;
   return OTHER_UNIT_PATTERN.test(text) ? text : '';
+}
+
+/** Returns the unit in the name of a limit column, or ''. */
+export function getLimitColumnUnit(name: string): string {
+  if (/(pct|percent)$/.test(getColumnKey(name))) return '%';
+  const text = getColumnUnit(name)
+    .replace(/^(±|\+\/?-)\s?/, '')
+    // In a header written in capitals, "MV" is millivolts.
+    .replace(/^M(?=[VAW]$)/, 'm');
+  // An unknown short word is kept, so that rows in another unit are refused and not misread.
+  const mayBeUnit = /^(?!min|max|typ|nom|abs)[a-zµμ]{1,5}$/i.test(text);
+  return recognizeUnit(text) || (mayBeUnit ? text : '');
 }

@@ -3,7 +3,7 @@ import type { DecimalSeparator } from '../../domain/quantity';
 import { getCell, quoteCell, RowError } from './point-table';
 import type { ColumnIndexes, PointTable } from './point-table';
 
-export const MAX_NUMERIC_CELL_LENGTH = 100;
+const MAX_NUMERIC_CELL_LENGTH = 100;
 
 /** "1,200" or "1.200": the separator may be a decimal one, or may group thousands. */
 const GROUPED_PATTERN = /^[^\d.,]*[1-9]\d{0,2}([.,])\d{3}(?![\de.,])/i;
@@ -46,7 +46,11 @@ export function assertUnambiguous(
 ): void {
   const separator = GROUPED_PATTERN.exec(text)?.[1];
   if (separator === undefined || separator === decimalSeparator) return;
-  const readings = `${text.replace(separator, '')} or ${text.replace(/([.,]\d{3})/, '$10')}`;
+  // Without a known separator, a fourth decimal digit rules out a group of thousands.
+  const asDecimal = decimalSeparator
+    ? text.replace(separator, decimalSeparator)
+    : text.replace(/[.,]\d{3}/, (fraction) => `${fraction}0`);
+  const readings = `${text.replace(separator, '')} or ${asDecimal}`;
   throw new RowError(`${label} ${quoteCell(text)} can be read two ways. Write ${readings}.`);
 }
 

@@ -8,7 +8,7 @@ interface Token {
   end: number;
 }
 
-export interface PaddedHeader {
+interface PaddedHeader {
   columns: Token[];
   /** Index of the first coordinate column of a placement file, or -1. */
   coordinateIndex: number;

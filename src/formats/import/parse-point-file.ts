@@ -6,16 +6,25 @@ import { detectReadOptions, readRows } from './read-rows';
 import type { ReadRowsResult } from './read-rows';
 import { readTable } from './read-table';
 
-export type FileRefusalReason =
-  'empty' | 'workbook' | 'picture' | 'design' | 'json' | 'notText' | 'notTable' | 'noRows';
+type FileRefusalReason =
+  | 'empty'
+  | 'workbook'
+  | 'picture'
+  | 'design'
+  | 'json'
+  | 'notText'
+  | 'notTable'
+  | 'tooManyLines'
+  | 'noRows';
 
-export interface PointFile {
+/** The rows are those that the detected `options` give. */
+export interface PointFile extends ReadRowsResult {
   table: PointTable;
   options: ReadOptions;
 }
 
 export type ParsedPointFile =
-  | ({ kind: 'parsed' } & PointFile & ReadRowsResult)
+  | ({ kind: 'parsed' } & PointFile)
   /** No column is known to hold designators, so the user has to choose one. */
   | ({ kind: 'designatorColumnRequired' } & PointFile)
   | { kind: 'refused'; reason: FileRefusalReason };
@@ -39,6 +48,9 @@ const TEXT_SIGNATURES: [FileRefusalReason, RegExp][] = [
 const INVISIBLE_PATTERN = /[^\P{Cc}\t\n]|[\u200B\uFEFF]/gu;
 /** Text has a stray control character at most; random bytes have about 20 %. */
 const MAX_INVISIBLE_SHARE = 0.05;
+/** A 5 MB netlist has about 70,000 lines. These two limits bound the memory of a parse. */
+const MAX_LINE_COUNT = 100_000;
+const MAX_LINE_LENGTH = 20_000;
 
 /** Recognizes the format from the content. `fileName` only tells the side of a one-sided file. */
 export function parsePointFile(bytes: Uint8Array, fileName: string): ParsedPointFile {
@@ -56,14 +68,16 @@ export function parsePointFile(bytes: Uint8Array, fileName: string): ParsedPoint
   const textReason = findRefusal(TEXT_SIGNATURES, text.trimStart());
   if (textReason) return createRefusal(textReason);
 
+  const lines = text.split('\n', MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) return createRefusal('tooManyLines');
+  if (lines.some(({ length }) => length > MAX_LINE_LENGTH)) return createRefusal('notTable');
+
   const table = readNetlist(text) ?? readTable(text);
   if (!table) return createRefusal('notTable');
   if (table.rows.length === 0) return createRefusal('noRows');
   const options = detectReadOptions(table, fileName);
-  if (options.columns.refDes === undefined) {
-    return { kind: 'designatorColumnRequired', table, options };
-  }
-  return { kind: 'parsed', table, options, ...readRows(table, options) };
+  const kind = options.columns.refDes === undefined ? 'designatorColumnRequired' : 'parsed';
+  return { kind, table, options, ...readRows(table, options) };
 }
 
 /** Returns null when the detected encoding is one that `TextDecoder` rejects, such as UTF-32. */

@@ -1,15 +1,16 @@
 import type { Limits, Side } from '../../domain/types';
 
+export const LIMIT_FIELDS = ['nominal', 'tolerance', 'min', 'max'] as const;
+
+export type LimitField = (typeof LIMIT_FIELDS)[number];
+
 export type ColumnField =
+  | LimitField
   | 'refDes'
   | 'pin'
   | 'signalName'
   | 'unit'
-  | 'nominal'
-  | 'tolerance'
   | 'toleranceType'
-  | 'min'
-  | 'max'
   | 'x'
   | 'y'
   | 'side'

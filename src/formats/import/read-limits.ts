@@ -2,18 +2,23 @@ import { findLimitsError, getBounds } from '../../domain/limits';
 import type { DecimalSeparator } from '../../domain/quantity';
 import type { Limits, ToleranceType } from '../../domain/types';
 import { convertValue } from '../../domain/units';
-import { getColumnKey, getColumnUnit } from './columns';
-import { getSuffix, recognizeUnit, splitLimitCell } from './limit-terms';
-import type { TermName } from './limit-terms';
+import { getLimitColumnUnit, getSuffix, recognizeUnit, splitLimitCell } from './limit-terms';
 import { assertUnambiguous, cleanNumericCell, parseNumber } from './numbers';
-import { getCell, quoteCell, RowError } from './point-table';
-import type { ColumnIndexes, PointRow, PointTable, ReadOptions, TableRow } from './point-table';
+import { getCell, LIMIT_FIELDS, quoteCell, RowError } from './point-table';
+import type {
+  ColumnIndexes,
+  LimitField,
+  PointRow,
+  PointTable,
+  ReadOptions,
+  TableRow,
+} from './point-table';
 
 /** What the whole file says about its limit cells. */
 export interface LimitFormat extends Pick<ReadOptions, 'columns' | 'bareToleranceType'> {
   decimalSeparator: DecimalSeparator | null;
   /** The unit in the name of each limit column, or ''. */
-  columnUnits: Record<TermName, string>;
+  columnUnits: Record<LimitField, string>;
 }
 
 interface Term {
@@ -21,9 +26,11 @@ interface Term {
   columnUnit: string;
 }
 
-type Terms = Partial<Record<TermName, Term>>;
+type Terms = Partial<Record<LimitField, Term>>;
 
-const TERM_NAMES: TermName[] = ['nominal', 'tolerance', 'min', 'max'];
+/** Ends the reason of a row that `bareToleranceType` would resolve. */
+export const BARE_TOLERANCE_ADVICE = 'Choose which under Columns.';
+
 const TYPE_PATTERNS: [ToleranceType, RegExp][] = [
   ['abs', /^(abs|absolute|±)$/i],
   ['pct', /^(pct|percent|percentage|rel|relative|%)$/i],
@@ -31,7 +38,7 @@ const TYPE_PATTERNS: [ToleranceType, RegExp][] = [
   ['none', /^(none|record( only)?)$/i],
 ];
 
-export function hasLimitColumns({ unit, nominal, tolerance, min, max }: ColumnIndexes): boolean {
+function hasLimitColumns({ unit, nominal, tolerance, min, max }: ColumnIndexes): boolean {
   return [unit, nominal, tolerance, min, max].some((index) => index !== undefined);
 }
 
@@ -39,10 +46,8 @@ export function getLimitColumnUnits(
   { columnNames }: PointTable,
   columns: ColumnIndexes,
 ): LimitFormat['columnUnits'] {
-  function getUnit(term: TermName): string {
-    const name = columnNames[columns[term] ?? -1] ?? '';
-    if (/(pct|percent)$/.test(getColumnKey(name))) return '%';
-    return recognizeUnit(getColumnUnit(name).replace(/^(±|\+\/?-)\s?/, ''));
+  function getUnit(field: LimitField): string {
+    return getLimitColumnUnit(columnNames[columns[field] ?? -1] ?? '');
   }
   return {
     nominal: getUnit('nominal'),
@@ -62,7 +67,7 @@ export function readLimits(
   const statedType = parseToleranceType(getCell(row, format.columns.toleranceType));
   const unit = getCell(row, format.columns.unit) || inferUnit(terms);
 
-  function parseTerm(name: TermName): number | null {
+  function parseTerm(name: LimitField): number | null {
     const term = terms[name];
     return term ? parseValue(name, term, unit, format.decimalSeparator) : null;
   }
@@ -79,11 +84,11 @@ export function readLimits(
 
 function collectTerms(row: TableRow, { columns, columnUnits }: LimitFormat): Terms {
   const terms: Terms = {};
-  for (const field of TERM_NAMES) {
+  for (const field of LIMIT_FIELDS) {
     const cell = cleanNumericCell(field, getCell(row, columns[field]));
     const texts =
       field === 'min' || field === 'max' ? { [field]: cell } : splitLimitCell(cell, field);
-    for (const name of TERM_NAMES) {
+    for (const name of LIMIT_FIELDS) {
       const text = texts[name];
       if (!text) continue;
       if (terms[name] && terms[name].text !== text) {
@@ -153,7 +158,7 @@ function parseTolerance(
     return { tolType, tolValue, minValue: null, maxValue: null };
   }
   throw new RowError(
-    `tolerance ${quoteCell(text)} could be a percentage or a ± value. Choose which under Columns.`,
+    `tolerance ${quoteCell(text)} could be a percentage or a ± value. ${BARE_TOLERANCE_ADVICE}`,
   );
 }
 

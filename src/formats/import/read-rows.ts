@@ -41,9 +41,10 @@ function getFileSide(fileName: string): Side | null {
   return /^(mnb|b)/i.test(marker) ? 'bottom' : 'top';
 }
 
-/** Interprets each row of `table` on its own. Designators may repeat in the result. */
+/** Interprets each row of `table` on its own. Designators may repeat. Without their column, no row is read. */
 export function readRows(table: PointTable, options: ReadOptions): ReadRowsResult {
   const { columns } = options;
+  if (columns.refDes === undefined) return { rows: [], refusedRows: [] };
   const format: RowFormat = {
     ...options,
     decimalSeparator: detectDecimalSeparator(table, columns),

@@ -35,7 +35,12 @@ const FILLER_PATTERN = /^[-=:+]*$/;
 /** Reads a delimited or space-padded table. `text` must have LF line breaks. */
 export function readTable(text: string): PointTable | null {
   const samples = DELIMITERS.map((delimiter) => splitSample(text, delimiter));
-  const layout = findNamedHeader(samples) ?? findEagleLayout(samples) ?? findUniformLayout(samples);
+  // A single recognized name may as well be a title, such as "Test points", so it is tried last.
+  const layout =
+    findNamedHeader(samples, 2) ??
+    findEagleLayout(samples) ??
+    findUniformLayout(samples) ??
+    findNamedHeader(samples, 1);
   if (!layout) return null;
   const { titleLines, rows } = splitRows(text, layout);
   const dataRows = rows
@@ -71,7 +76,7 @@ function splitSample(text: string, delimiter: string | null): Sample {
 }
 
 /** Returns the record, under any delimiter, in which the most column names are recognized. */
-function findNamedHeader(samples: Sample[]): TableLayout | null {
+function findNamedHeader(samples: Sample[], minMatchCount: number): TableLayout | null {
   let bestLayout: TableLayout | null = null;
   let bestScore = 0;
   for (const { delimiter, records } of samples) {
@@ -82,29 +87,29 @@ function findNamedHeader(samples: Sample[]): TableLayout | null {
       bestLayout = { delimiter, columnNames, dataIndex: index + 1, hasHeader: true };
     }
   }
-  // A single recognized name may as well be a title, such as "Test points".
-  return bestScore > 1 ? bestLayout : null;
+  return bestScore >= minMatchCount ? bestLayout : null;
 }
 
 function scoreHeader(names: string[], delimiter: string | null): number {
+  if (names.length < 2) return 0;
   const matchCount = Object.keys(matchColumnNames(names)).length;
   // Splitting at spaces also turns a sentence into names, most of them unknown.
   const isSentence = delimiter === null && matchCount < names.length / 2;
   return isSentence && !hasRotationColumn(names) ? 0 : matchCount;
 }
 
-/** Eagle and Fusion write no header. Their fourth value is an angle, usually a right one. */
+/** Eagle and Fusion write no header. Their fourth value is an angle, usually a multiple of 45°. */
 function findEagleLayout(samples: Sample[]): TableLayout | null {
   for (const { delimiter, records } of samples) {
     const partRecords = records.filter(
       (cells) => cells.length >= 4 && cells.slice(1, 4).every((cell) => NUMBER_PATTERN.test(cell)),
     );
-    const rightAngleCount = partRecords.filter(
-      ([, , , angle = '']) => Number(angle.replace(',', '.')) % 90 === 0,
+    const angleCount = partRecords.filter(
+      ([, , , angle = '']) => Number(angle.replace(',', '.')) % 45 === 0,
     ).length;
     const [firstRecord] = partRecords;
     const contentCount = records.filter(hasContent).length;
-    if (firstRecord && partRecords.length > contentCount / 2 && rightAngleCount > 0) {
+    if (firstRecord && partRecords.length > contentCount / 2 && angleCount > 0) {
       const dataIndex = records.indexOf(firstRecord);
       return { delimiter, columnNames: EAGLE_COLUMN_NAMES, dataIndex, hasHeader: false };
     }
@@ -181,14 +186,17 @@ function splitRows(
 
 /** Also removes the apostrophe with which a CSV export keeps text from being read as a formula. */
 function cleanCell(cell: string): string {
-  const text = normalizeText(cell).replace(/^'(?=[=+\-@])/, '');
-  return text === '""' ? '' : text;
+  // Papa leaves the quotes of an empty cell that follows a space.
+  return /^ +""$/.test(cell) ? '' : normalizeText(cell).replace(/^'(?=[=+\-@])/, '');
 }
 
 function isDataRow({ cells, isMalformed }: TableRow, layout: TableLayout): boolean {
   const { columnNames, delimiter } = layout;
   // Joined top and bottom files repeat their header.
-  if (cells.length >= columnNames.length && columnNames.every((name, i) => name === cells[i])) {
+  if (
+    cells.length >= columnNames.length &&
+    columnNames.every((name, index) => name === cells[index])
+  ) {
     return false;
   }
   // A complete row of a delimited file is data even when its designator starts with "#".
