@@ -45,6 +45,7 @@ export { default as PlayIcon } from 'lucide-react-native/icons/play';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';
 export { default as RefreshCwIcon } from 'lucide-react-native/icons/refresh-cw';
 export { default as RotateCcwIcon } from 'lucide-react-native/icons/rotate-ccw';
+export { default as RulerIcon } from 'lucide-react-native/icons/ruler';
 export { default as ScaleIcon } from 'lucide-react-native/icons/scale';
 export { default as SearchIcon } from 'lucide-react-native/icons/search';
 export { default as ShareIcon } from 'lucide-react-native/icons/share';

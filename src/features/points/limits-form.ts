@@ -95,9 +95,11 @@ export function createResolverResult<Values extends FieldValues, Output>(
   errors: readonly PointError[],
 ): ResolverResult<Values, Output> {
   if (errors.length === 0) return { values: output, errors: {} };
-  const fieldErrors: Partial<Record<string, FieldError>> = {};
-  for (const { field, message } of errors) fieldErrors[field] ??= { type: 'validate', message };
-  return { values: {}, errors: fieldErrors as FieldErrors<Values> };
+  const fieldErrors = new Map<string, FieldError>();
+  for (const { field, message } of errors) {
+    if (!fieldErrors.has(field)) fieldErrors.set(field, { type: 'validate', message });
+  }
+  return { values: {}, errors: Object.fromEntries(fieldErrors) as FieldErrors<Values> };
 }
 
 function formatNumber(value: number | null): string {

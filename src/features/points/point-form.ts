@@ -21,7 +21,7 @@ export interface PointFormValues extends LimitsFormValues {
   y: string;
 }
 
-export interface PointFormContext {
+interface PointFormContext {
   initial: PointDefinition;
   outline: Outline;
   decimalSeparator: DecimalSeparator;

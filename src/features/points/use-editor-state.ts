@@ -12,7 +12,7 @@ import { BLANK_POINT, createPointValues, parsePointValues } from './point-form';
 import type { PointDraft, PointFormValues } from './point-form';
 import { useStableCallback } from './use-stable-callback';
 
-export type EditorMode =
+type EditorMode =
   /** 'detail' shows a locked or archived point. 'place' positions unplaced points in turn. */
   | { kind: 'browse' | 'detail' | 'place'; pointId?: string }
   | { kind: 'form'; pointId?: string; draft: PointDraft }

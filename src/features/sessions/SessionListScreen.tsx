@@ -2,13 +2,12 @@ import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { startSession } from '../../commands/sessions';
-import { BoardIllustration } from '../../components/board-map/BoardIllustration';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PencilIcon, PlusIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import { useLayout } from '../../theme/use-layout';
+import { NO_POINTS, NoPointsState } from '../points/NoPointsState';
 import { useCommandContext } from '../shell/app-context';
 import { CANCEL_BUTTON, useShowDialog } from '../shell/DialogHost';
 import { QueryScreen } from '../shell/QueryScreen';
@@ -21,11 +20,6 @@ import type { BoardSessions } from './board-sessions';
 import { BoardPane } from './BoardPane';
 import { BoardSummary } from './BoardSummary';
 import { SessionTabs } from './SessionTabs';
-
-const NO_POINTS = {
-  title: 'No test points yet',
-  message: 'Add the points you will probe, or import them from a CSV or CAD file.',
-};
 
 export function SessionListScreen({ route }: RouteProps<'SessionList'>): ReactElement {
   const { boardId } = route.params;
@@ -99,10 +93,7 @@ function SessionList(data: BoardSessions): ReactElement {
       footer={size === 'compact' && startButton}
     >
       {isBlank ? (
-        <EmptyState illustration={<BoardIllustration variant="blank" width={290} />} {...NO_POINTS}>
-          <Button label="Add a test point" icon={PlusIcon} onPress={openNewPoint} />
-          <Button label="Import a file" variant="text" onPress={openImport} />
-        </EmptyState>
+        <NoPointsState onAdd={openNewPoint} onImport={openImport} />
       ) : (
         <View style={size === 'expanded' ? styles.panes : styles.column}>
           {size === 'expanded' ? <BoardPane {...data} /> : <BoardSummary {...data} />}

@@ -3,6 +3,8 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { PointSelection } from '../../commands/points-bulk';
+import type { BulkEdit } from '../../domain/point-bulk-edit';
 
 // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- React Navigation needs an implicit index signature, which an interface lacks.
 export type Routes = {
@@ -11,6 +13,7 @@ export type Routes = {
   BoardEditor: { boardId?: string };
   SessionList: { boardId: string };
   PointEditor: { boardId: string; opensNewPoint?: boolean };
+  PointBulkEditor: PointSelection & { kind: BulkEdit['kind'] };
   PointImport: { boardId: string };
   /** Without `pointId` it opens at the first unmeasured point. */
   Capture: { sessionId: string; pointId?: string };
