@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { StyleSheet, View } from 'react-native';
 import { BracesIcon } from '../../components/icons';
 import { Text } from '../../components/Text';
 import { formatDateTime } from '../../domain/date-format';
-import { createThemedStyles } from '../../theme/use-theme';
+import { IconTile } from '../import/IconTile';
 import { formatByteCount } from './backup-text';
 
 interface BackupFileRowProps {
@@ -14,13 +13,10 @@ interface BackupFileRowProps {
 }
 
 export function BackupFileRow({ name, byteCount, createdAt }: BackupFileRowProps): ReactElement {
-  const styles = useStyles();
   const size = formatByteCount(byteCount);
   return (
     <View accessible style={styles.row}>
-      <View style={styles.icon}>
-        <Icon icon={BracesIcon} color="text" />
-      </View>
+      <IconTile icon={BracesIcon} />
       <View style={styles.texts}>
         <Text variant="signal" font="monoSemiBold" numberOfLines={2}>
           {name}
@@ -33,15 +29,7 @@ export function BackupFileRow({ name, byteCount, createdAt }: BackupFileRowProps
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  icon: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 8,
-    backgroundColor: colors.surfaceVariant,
-  },
   texts: { flex: 1 },
-}));
+});

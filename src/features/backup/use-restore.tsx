@@ -13,7 +13,7 @@ import type { RunTask } from './use-long-task';
 
 export type RestoreMode = 'merge' | 'replace';
 
-export interface ChosenFile {
+interface ChosenFile {
   name: string;
   byteCount: number;
 }

@@ -31,18 +31,19 @@ export async function parseBackupJson(
 /** Drops a byte order mark. Returns null at the first invalid byte, so a binary file fails early. */
 async function readJsonText(source: ByteSource, report: ReportProgress): Promise<string | null> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  const chunks: string[] = [];
+  // Joining the chunks at the end would copy the whole text without a yield.
+  let text = '';
   for (let offset = 0; offset < source.byteCount; offset += CHUNK_BYTE_COUNT) {
     const end = Math.min(offset + CHUNK_BYTE_COUNT, source.byteCount);
     const bytes = await source.readBytes(offset, end - offset);
     try {
-      chunks.push(escapeNonAscii(decoder.decode(bytes, { stream: end < source.byteCount })));
+      text += escapeNonAscii(decoder.decode(bytes, { stream: end < source.byteCount }));
     } catch {
       return null;
     }
     await report(end / source.byteCount);
   }
-  return chunks.join('');
+  return text;
 }
 
 /**

@@ -16,9 +16,9 @@ import type { JsonObject } from './backup-file';
  * Returns null for a valid record. Otherwise it returns the end of a sentence that starts with the
  * record's path in the file, such as ".outlineWidth is not valid".
  */
-export type RecordValidator = (record: unknown) => string | null;
+type RecordValidator = (record: unknown) => string | null;
 
-export type RecordValidators = Record<
+type RecordValidators = Record<
   'boards' | 'testPoints' | 'sessions' | 'readings',
   RecordValidator
 >;

@@ -12,7 +12,7 @@ import { writeCanonicalFile } from './canonical-file';
 /** Snapshots are half of a backup, so each is loaded only while it is being written. */
 export type BackupSource = BackupRecords<SessionHeader>;
 
-export interface BackupOptions {
+interface BackupOptions {
   createdAt: string;
   maxByteCount: number;
   createSha256: CreateSha256;
@@ -20,7 +20,7 @@ export interface BackupOptions {
 }
 
 /** A file whose checksum and size are known. Nothing has been written yet. */
-export interface PlannedBackup {
+interface PlannedBackup {
   byteCount: number;
   writeTo(append: (text: string) => Promise<void>, report: ReportProgress): Promise<void>;
 }
