@@ -18,7 +18,10 @@ import type { JsonObject } from './backup-file';
  */
 type RecordValidator = (record: unknown) => string | null;
 
-type RecordValidators = Record<'boards' | 'testPoints' | 'sessions' | 'readings', RecordValidator>;
+export type RecordValidators = Record<
+  'boards' | 'testPoints' | 'sessions' | 'readings',
+  RecordValidator
+>;
 
 const STRICT = { strict: true };
 /** Bounds the memory of a field whose values never repeat, such as a reading's id. */
