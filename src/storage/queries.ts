@@ -5,7 +5,7 @@ import { compareCodeUnits } from '../domain/text';
 import type { Board, TestPoint } from '../domain/types';
 import type { Database } from './database';
 import { readDocument, readDocuments } from './documents';
-import { readSessionContent } from './session-content';
+import { readSnapshotPointIds } from './session-content';
 
 export function readBoard(database: Database, boardId: string): Promise<Board | null> {
   return readDocument(database, 'boards', boardId);
@@ -36,8 +36,7 @@ export async function readLockedPointIds(
 ): Promise<Set<string>> {
   const lockedIds = new Set<string>();
   for (const { id } of (await readSessions(database, boardId)).filter(isSealed)) {
-    const content = await readSessionContent(database, id);
-    for (const point of content?.session.pointSnapshot ?? []) lockedIds.add(point.id);
+    for (const pointId of await readSnapshotPointIds(database, id)) lockedIds.add(pointId);
   }
   return lockedIds;
 }

@@ -43,6 +43,17 @@ export async function readSessionContent(
   return salvageSession(header, boardSnapshot, pointSnapshot, readings);
 }
 
+/** Neither loads the readings nor verifies. A malformed snapshot gives the ids that it still has. */
+export async function readSnapshotPointIds(
+  database: Database,
+  sessionId: string,
+): Promise<string[]> {
+  const { pointSnapshot } = await readPart(database, 'snapshots', sessionId);
+  return toArray(pointSnapshot)
+    .map((point) => (point as { id?: unknown } | null)?.id)
+    .filter((id) => typeof id === 'string');
+}
+
 /** Returns no fields for a row that is absent or is not JSON. An I/O error still throws. */
 async function readPart<Name extends 'snapshots' | 'readingSets'>(
   database: Database,
