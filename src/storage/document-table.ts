@@ -4,6 +4,8 @@ import type { SqlDatabase } from './sql-database';
 
 /** One JSON parameter holds all ids, so SQLite's limit of 32766 parameters does not apply. */
 const ID_CONDITION = 'id IN (SELECT value FROM json_each(?))';
+/** Rows per INSERT. On a device, each statement is a round trip to SQLite's thread. */
+const INSERT_ROW_COUNT = 100;
 
 /** Required values of top-level document fields. */
 export type FieldValues = Record<string, string | boolean>;
@@ -113,15 +115,27 @@ export class DocumentTable<Doc> {
     );
   }
 
-  async putInTransaction(id: string, document: RxDocumentData<Doc>): Promise<void> {
-    await this.database.connection.execute(
-      `INSERT OR REPLACE INTO "${this.name}" VALUES (?, ?, ?, ?, ?)`,
-      [id, Number(document._deleted), document._rev, document._meta.lwt, JSON.stringify(document)],
-    );
+  async putInTransaction(entries: [id: string, document: RxDocumentData<Doc>][]): Promise<void> {
+    for (let start = 0; start < entries.length; start += INSERT_ROW_COUNT) {
+      const batch = entries.slice(start, start + INSERT_ROW_COUNT);
+      await this.database.connection.execute(
+        `INSERT OR REPLACE INTO "${this.name}" VALUES ${batch.map(() => '(?, ?, ?, ?, ?)').join()}`,
+        batch.flatMap(([id, document]) => [
+          id,
+          Number(document._deleted),
+          document._rev,
+          document._meta.lwt,
+          JSON.stringify(document),
+        ]),
+      );
+    }
   }
 
-  async deleteInTransaction(id: string): Promise<void> {
-    await this.database.connection.execute(`DELETE FROM "${this.name}" WHERE id = ?`, [id]);
+  async deleteInTransaction(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await this.database.connection.execute(`DELETE FROM "${this.name}" WHERE ${ID_CONDITION}`, [
+      JSON.stringify(ids),
+    ]);
   }
 
   deleteTombstonesBefore(time: number): Promise<void> {

@@ -146,13 +146,15 @@ class SqliteStorageInstance<Doc> implements RxStorageInstance<Doc, object, objec
     const storedById = await this.getStoredDocuments(rows);
     const { bulkInsertDocs, bulkUpdateDocs, newestRow, eventBulk, errors } =
       categorizeBulkWriteRows<Doc>(this, this.primaryPath, storedById, rows, context);
+    const removedIds: string[] = [];
+    const putEntries: [string, RxDocumentData<Doc>][] = [];
     for (const { document } of [...bulkInsertDocs, ...bulkUpdateDocs]) {
-      if (document._deleted && context === OPEN_TRANSACTION_CONTEXT) {
-        await this.internals.deleteInTransaction(this.getId(document));
-      } else {
-        await this.internals.putInTransaction(this.getId(document), document);
-      }
+      const id = this.getId(document);
+      if (document._deleted && context === OPEN_TRANSACTION_CONTEXT) removedIds.push(id);
+      else putEntries.push([id, document]);
     }
+    await this.internals.deleteInTransaction(removedIds);
+    await this.internals.putInTransaction(putEntries);
     if (newestRow && eventBulk.events.length > 0) {
       eventBulk.checkpoint = this.getCheckpoint(newestRow.document);
       this.database.addCommitListener(() => {
