@@ -4,6 +4,7 @@ import { MAX_BACKUP_BYTE_COUNT } from '../formats/backup/backup-file';
 import { RECORD_BATCH_SIZE, findInBatches, scaleProgress } from '../formats/backup/batches';
 import type { ReportProgress } from '../formats/backup/batches';
 import { createRecordValidators } from '../formats/backup/record-validators';
+import type { RecordValidators } from '../formats/backup/record-validators';
 import {
   findBoardReferenceProblem,
   findSessionReferenceProblem,
@@ -53,9 +54,13 @@ export function createBackup(
     const sessions = stored.sessions.filter(({ id }) => !omittedSessionIds.includes(id));
     const device = { ...stored, sessions };
 
+    // Points are validated first and in batches, so that most values of a snapshot are cached.
+    const validators = createRecordValidators();
+    const detail = await findBoardProblem(device, validators, () => report(0));
     const { readings, damaged } = await readReadings(
       database,
       device,
+      validators,
       scaleProgress(report, 0, 0.4),
     );
     if (damaged.length > 0) {
@@ -69,7 +74,6 @@ export function createBackup(
         })),
       };
     }
-    const detail = await findBoardProblem(device, () => report(0.4));
     if (detail) return { kind: 'damagedBoard', detail };
 
     const createdAt = getTimestamp(context);
@@ -91,20 +95,22 @@ export function recordBackupTime({ database }: CommandContext, createdAt: string
 async function readReadings(
   database: Database,
   { boards, sessions }: DeviceRecords,
+  validators: RecordValidators,
   report: ReportProgress,
 ): Promise<{ readings: Reading[]; damaged: SessionHeader[] }> {
-  const validators = createRecordValidators();
   const readings: Reading[] = [];
   const damaged: SessionHeader[] = [];
   for (const [index, header] of sessions.entries()) {
     const content = await readSessionContent(database, header.id);
-    await report(index / sessions.length);
+    const pause = (): Promise<void> => report(index / sessions.length);
+    await pause();
     const isIntact =
       content !== null &&
       boards.some(({ id }) => id === header.boardId) &&
       content.integrity !== 'failed' &&
       validators.sessions(content.session) === null &&
-      content.readings.every((reading) => validators.readings(reading) === null) &&
+      (await findInBatches(content.readings, RECORD_BATCH_SIZE, pause, validators.readings)) ===
+        null &&
       findSessionReferenceProblem(content) === null;
     if (isIntact) for (const reading of content.readings) readings.push(reading);
     else damaged.push(header);
@@ -115,9 +121,9 @@ async function readReadings(
 
 async function findBoardProblem(
   { boards, testPoints, sessions }: DeviceRecords,
+  validators: RecordValidators,
   pause: () => Promise<void>,
 ): Promise<string | null> {
-  const validators = createRecordValidators();
   return (
     (await findInBatches(boards, RECORD_BATCH_SIZE, pause, (board) =>
       validators.boards(board) ? `Board “${board.name}” is damaged.` : null,

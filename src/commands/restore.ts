@@ -112,9 +112,10 @@ async function previewMerge(
   const differingSessions: DifferingSession[] = [];
   for (const [index, incoming] of conflicts.sessions.entries()) {
     const local = await readSessionContent(database, incoming.session.id);
-    await report(index / conflicts.sessions.length);
+    const pause = (): Promise<void> => report(index / conflicts.sessions.length);
+    await pause();
     const isDamaged = local?.integrity === 'failed';
-    if (local && (isDamaged || !isSameSession(database, local, incoming))) {
+    if (local && (isDamaged || !(await isSameSession(database, local, incoming, pause)))) {
       differingSessions.push({ id: local.session.id, title: local.session.title, isDamaged });
     }
     await report((index + 1) / conflicts.sessions.length);
@@ -128,12 +129,20 @@ async function previewMerge(
 }
 
 /** A sealed session must have been verified. `isBaseline` is ignored: it is a fact of the board. */
-function isSameSession(database: Database, left: SessionContent, right: SessionContent): boolean {
+async function isSameSession(
+  database: Database,
+  left: SessionContent,
+  right: SessionContent,
+  pause: () => Promise<void>,
+): Promise<boolean> {
   function getRecordHash(content: SessionContent): string | null {
     const { session } = content;
     return isSealed(session) ? session.checksum : computeChecksum(content, database.createSha256);
   }
-  return left.session.state === right.session.state && getRecordHash(left) === getRecordHash(right);
+  if (left.session.state !== right.session.state) return false;
+  const leftHash = getRecordHash(left);
+  await pause();
+  return leftHash === getRecordHash(right);
 }
 
 function commitRecords(
