@@ -29,8 +29,10 @@ export type ParsedPointFile =
   | ({ kind: 'designatorColumnRequired' } & PointFile)
   | { kind: 'refused'; reason: FileRefusalReason };
 
-/** Detection costs about 13 ms per kB on Hermes. */
+/** Detection costs about 13 ms per kB on Hermes, so valid UTF-8 skips it. */
 const DETECTION_BYTE_COUNT = 100_000;
+/** An invalid byte, or a control character such as UTF-16's NUL and ISO-2022's ESC. */
+const OTHER_ENCODING_PATTERN = /\uFFFD|[^\P{Cc}\t\n\r]/u;
 const SIGNATURE_BYTE_COUNT = 16;
 /** Matched against the first bytes in hexadecimal. */
 const SIGNATURES: [FileRefusalReason, RegExp][] = [
@@ -82,6 +84,8 @@ export function parsePointFile(bytes: Uint8Array, fileName: string): ParsedPoint
 
 /** Returns null when the detected encoding is one that `TextDecoder` rejects, such as UTF-32. */
 function decodeText(bytes: Uint8Array): string | null {
+  const utf8Text = new TextDecoder().decode(bytes);
+  if (!OTHER_ENCODING_PATTERN.test(utf8Text)) return utf8Text;
   try {
     const encoding = detect(bytes.subarray(0, DETECTION_BYTE_COUNT));
     return new TextDecoder(encoding ?? undefined).decode(bytes);
