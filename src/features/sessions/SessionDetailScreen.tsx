@@ -6,8 +6,6 @@ import { IconButton } from '../../components/IconButton';
 import { MapIcon, ShareIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import { SidePane } from '../../components/SidePane';
-import type { Database } from '../../storage/database';
-import { countProtectingReferences } from '../../storage/references';
 import { useLayout } from '../../theme/use-layout';
 import { ExportSheet } from '../export/ExportSheet';
 import { IntegrityBanner } from '../shell/IntegrityBanner';
@@ -15,16 +13,11 @@ import { QueryScreen } from '../shell/QueryScreen';
 import { useAppNavigation } from '../shell/routes';
 import type { RouteProps } from '../shell/routes';
 import { useQuery } from '../shell/use-query';
-import { readSessionView } from './session-view';
-import type { SessionView } from './session-view';
+import { readSessionDetail } from './session-view';
+import type { SessionDetailData } from './session-view';
 import { SessionActionList } from './SessionActionList';
 import { SessionOverview } from './SessionOverview';
 import { SessionReadings, useReadingRenderer } from './SessionReadings';
-
-interface SessionDetailData {
-  view: SessionView;
-  referenceCount: number;
-}
 
 /** The one-column layout lists this many failures; Readings has them all. */
 const MAX_LISTED_FAILURE_COUNT = 5;
@@ -39,15 +32,6 @@ export function SessionDetailScreen({ route }: RouteProps<'SessionDetail'>): Rea
       {(data) => <SessionDetail {...data} />}
     </QueryScreen>
   );
-}
-
-async function readSessionDetail(
-  database: Database,
-  sessionId: string,
-): Promise<SessionDetailData | null> {
-  const view = await readSessionView(database, sessionId);
-  if (!view) return null;
-  return { view, referenceCount: await countProtectingReferences(database, view.content.session) };
 }
 
 function SessionDetail({ view, referenceCount }: SessionDetailData): ReactElement {

@@ -5,6 +5,7 @@ import type { MeasuredPoint } from '../../domain/measured-points';
 import { readBaseline } from '../../storage/baseline';
 import type { Baseline } from '../../storage/baseline';
 import type { Database } from '../../storage/database';
+import { countProtectingReferences } from '../../storage/references';
 import { readSessionContent } from '../../storage/session-content';
 import type { CheckedSession } from '../../storage/session-content';
 
@@ -14,6 +15,11 @@ export interface SessionView {
   baseline: Baseline;
   /** Null without an available baseline. */
   comparison: Comparison | null;
+}
+
+export interface SessionDetailData {
+  view: SessionView;
+  referenceCount: number;
 }
 
 export async function readSessionView(
@@ -29,4 +35,13 @@ export async function readSessionView(
     baseline,
     comparison: baseline.kind === 'available' ? compareSessions(content, baseline.content) : null,
   };
+}
+
+export async function readSessionDetail(
+  database: Database,
+  sessionId: string,
+): Promise<SessionDetailData | null> {
+  const view = await readSessionView(database, sessionId);
+  if (!view) return null;
+  return { view, referenceCount: await countProtectingReferences(database, view.content.session) };
 }
