@@ -81,7 +81,8 @@ export function useRestore(runTask: RunTask, onBackUpFirst: () => void): Restore
   ): Promise<'backUpFirst' | 'replace' | null> {
     return showDialog({
       title: 'Replace everything on this device?',
-      message: 'Every board is erased with its sessions, adopted ones too. This can’t be undone.',
+      message:
+        'Every board is erased with its sessions, adopted ones too. This can’t be undone, so check that you can find your last backup outside the app.',
       content: (
         <DialogSection>
           <PropertyRow
@@ -94,7 +95,7 @@ export function useRestore(runTask: RunTask, onBackUpFirst: () => void): Restore
             value={formatBoardsAndSessions(contents.boards.length, contents.sessions.length)}
           />
           <PropertyRow
-            label="Last backup"
+            label="Last backup made"
             value={lastBackupAt === null ? 'None' : formatDateTime(lastBackupAt)}
           />
         </DialogSection>

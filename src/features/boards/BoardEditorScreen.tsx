@@ -171,7 +171,9 @@ function BoardForm(props: BoardEditorData & { title: string }): ReactElement {
           </View>
           {isResized && dots.length > 0 && (
             <Text variant="detail" color="textTertiary">
-              The test points move with the outline. Existing sessions keep the old one.
+              The test points stretch with the outline. Existing sessions keep the old one.
+              {typeof board?.cadOriginX === 'number' &&
+                ' A later CAD import will no longer line up with them.'}
             </Text>
           )}
           <OutlinePresets outline={outline} onSelect={applyPreset} />

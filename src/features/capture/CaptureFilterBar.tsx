@@ -26,10 +26,7 @@ export function CaptureFilterBar(props: CaptureFilterBarProps): ReactElement {
       onSearchChange={(searchText) => {
         editor.setSearchText(searchText);
       }}
-      onSearchSubmit={() => {
-        editor.selectSearchMatch();
-        onDone();
-      }}
+      onSearchSubmit={onDone}
       onSearchCancel={onDone}
     >
       {children}

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { ReadingRow } from '../../components/readings/ReadingRow';
 import { Text } from '../../components/Text';
 import type { ComparedPoint } from '../../domain/comparison';
+import { matchesFilter, matchesSearch } from '../../domain/reading-filter';
 import type { CaptureEditor } from './capture-editor';
 import { getMeasuredPoint, getSelectedId } from './capture-state';
 import type { CaptureState } from './capture-state';
@@ -92,13 +93,13 @@ export function CaptureList({
   );
 }
 
-function getFooterText(state: CaptureState): string | null {
-  const { visibleIds, filter, searchText } = state;
+/** The selected point is always listed, so a single row may be a match or only the selection. */
+function getFooterText({ visibleIds, filter, searchText, edit }: CaptureState): string | null {
+  if (visibleIds.length > 1 || !edit) return null;
   const readings = filter === 'all' ? 'readings' : `${filter} readings`;
-  if (searchText !== '') return visibleIds.length === 0 ? `No matching ${readings}` : null;
-  if (visibleIds.length === 0) return `No ${readings}`;
-  const isOnlySelection = visibleIds.length === 1 && visibleIds[0] === getSelectedId(state);
-  return filter !== 'all' && isOnlySelection ? `No other ${readings}` : null;
+  if (!matchesSearch(edit.measured.point, searchText)) return `No matching ${readings}`;
+  if (filter === 'all') return null;
+  return matchesFilter(edit.measured, filter) ? `No other ${readings}` : `No ${readings}`;
 }
 
 interface CaptureRowProps extends Pick<CaptureListProps, 'editor' | 'layout'> {

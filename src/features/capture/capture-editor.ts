@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { getDesignatorKey } from '../../domain/designators';
 import { countResults } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import type { DecimalSeparator } from '../../domain/quantity';
@@ -12,6 +11,7 @@ import {
   INITIAL_CAPTURE_STATE,
   describeKeptReading,
   findAdjacentId,
+  findByDesignator,
   findFirstUnmeasuredId,
   getSelectedId,
   listCurrentPoints,
@@ -63,6 +63,8 @@ export class CaptureEditor {
     const currentPoints = [...points.values()];
     const selected =
       points.get(getSelectedId(this.state) ?? '') ??
+      // Update points gives a replaced point a new id.
+      findByDesignator(currentPoints, this.state.edit?.measured.point.refDes ?? '') ??
       points.get(findFirstUnmeasuredId(currentPoints) ?? '') ??
       currentPoints[0];
     const edit = selected ? this.resumeEdit(selected) : null;
@@ -120,17 +122,28 @@ export class CaptureEditor {
   pressKey(key: TextKey): void {
     this.updateEdit((edit) => {
       const text = applyTextKey(edit.text, edit.isPristine, key);
-      return changeEdit(edit, { text, skipped: false }, this.separator);
+      const changed = changeEdit(edit, { text, skipped: false }, this.separator);
+      // Digits after a prefix on a stored "330" start a new number, not "330m290".
+      return key.kind === 'prefix' ? { ...changed, isPristine: edit.isPristine } : changed;
     });
   }
 
-  /** Moves on only when no value is lost, because Undo ends when the selection moves. */
+  /**
+   * A second press restores the earlier value. It moves on only between points without a value:
+   * Undo ends when the selection moves, and a double tap would skip the next point.
+   */
   toggleSkip(): void {
-    const { edit } = this.state;
+    const { edit, points } = this.state;
     if (!edit) return;
     const skipped = edit.error !== null || !edit.entry.skipped;
-    this.updateEdit(() => changeEdit(edit, { text: '', skipped }, this.separator));
-    if (skipped && edit.text === '' && edit.originalEntry.text === '') this.selectNext();
+    const text = skipped ? '' : edit.originalEntry.text;
+    this.updateEdit(() => ({
+      ...changeEdit(edit, { text, skipped }, this.separator),
+      isPristine: true,
+    }));
+    const nextReading = points.get(findAdjacentId(this.state, 'next') ?? '')?.reading;
+    const hasValue = [edit.text, edit.originalEntry.text, nextReading?.enteredText].some(Boolean);
+    if (skipped && !hasValue) this.selectNext();
   }
 
   setNote(note: string): void {
@@ -150,28 +163,12 @@ export class CaptureEditor {
     if (edit?.error) this.store.setState({ edit: startEdit(edit.measured, this.separator) });
   }
 
-  /** Selects the first match when the selected point is not among the matches. */
   setFilter(filter: ReadingFilter): void {
-    this.updateList({ filter });
-    const { visibleIds } = this.state;
-    const [firstId] = visibleIds;
-    const isSelectionVisible = visibleIds.includes(getSelectedId(this.state) ?? '');
-    if (!isSelectionVisible && firstId !== undefined) this.select(firstId);
+    this.showMatches({ filter });
   }
 
   setSearchText(searchText: string): void {
-    this.updateList({ searchText });
-  }
-
-  /** Prefers an exact designator, so that "TP1" does not select TP10. */
-  selectSearchMatch(): void {
-    const { points, visibleIds, searchText } = this.state;
-    const key = getDesignatorKey(searchText);
-    if (key === '') return;
-    const matchId =
-      visibleIds.find((id) => getDesignatorKey(points.get(id)?.point.refDes ?? '') === key) ??
-      visibleIds[0];
-    if (matchId !== undefined) this.select(matchId);
+    this.showMatches({ searchText });
   }
 
   /** Ignores edits while `task` runs: one made after its flush might never be stored. */
@@ -182,6 +179,21 @@ export class CaptureEditor {
     } finally {
       this.isSuspended = false;
     }
+  }
+
+  /**
+   * Keys must never edit a point that the list hides, so the selection moves to a match, or stays
+   * listed when nothing matches. An exact designator wins, so that "TP1" does not select TP10.
+   */
+  private showMatches(changes: Partial<Pick<CaptureState, 'filter' | 'searchText'>>): void {
+    const state = { ...this.state, ...changes };
+    const matchIds = listVisibleIds(state);
+    const selectedId = getSelectedId(state);
+    const exactId = findByDesignator(listCurrentPoints(state), state.searchText)?.point.id;
+    const targetId =
+      [exactId, selectedId].find((id) => id !== undefined && matchIds.includes(id)) ?? matchIds[0];
+    this.updateList(changes, selectedId);
+    if (targetId !== undefined) this.select(targetId);
   }
 
   private resumeEdit(measured: MeasuredPoint): PointEdit {

@@ -1,4 +1,5 @@
 import { appendUnit } from '../../domain/decimal-format';
+import { getDesignatorKey } from '../../domain/designators';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint, ResultCounts } from '../../domain/measured-points';
 import { matchesFilter, matchesSearch } from '../../domain/reading-filter';
@@ -82,6 +83,14 @@ export function findAdjacentId(
   const visibleIds = new Set(state.visibleIds);
   const selectedIndex = pointIds.indexOf(getSelectedId(state) ?? '');
   return pointIds.slice(selectedIndex + 1).find((id) => visibleIds.has(id));
+}
+
+export function findByDesignator(
+  points: readonly MeasuredPoint[],
+  refDes: string,
+): MeasuredPoint | undefined {
+  const key = getDesignatorKey(refDes);
+  return points.find(({ point }) => getDesignatorKey(point.refDes) === key);
 }
 
 /** A skipped point is missing, but the user has dealt with it. */

@@ -14,6 +14,27 @@ describe('typing', () => {
     expect(editor.state.edit?.text).toBe('51');
   });
 
+  test('a digit after a prefix key still replaces an existing value', () => {
+    const { editor, typeText } = openEditor(['330']);
+    editor.pressKey({ kind: 'prefix', prefix: 'm' });
+    typeText('290');
+    expect(editor.state.edit?.text).toBe('290');
+  });
+
+  test('a second Skip restores the skipped value', () => {
+    const { editor } = openEditor(['3.31']);
+    editor.toggleSkip();
+    editor.toggleSkip();
+    expect(editor.state.edit?.measured.reading?.value).toBe(3.31);
+  });
+
+  test('a double tap on Skip leaves the next point’s value alone', () => {
+    const { editor } = openEditor(['', '3.3']);
+    editor.toggleSkip();
+    editor.toggleSkip();
+    expect(listCurrentPoints(editor.state)[1]?.reading?.value).toBe(3.3);
+  });
+
   test('Backspace edits an existing value', () => {
     const { editor, typeText } = openEditor(['3.30']);
     editor.pressKey({ kind: 'backspace' });
@@ -129,6 +150,7 @@ describe('selection', () => {
   test('Next on the last point finishes when the others are measured or skipped', () => {
     const { editor } = openEditor(['3.3', '', '3.3']);
     editor.toggleSkip();
+    editor.selectNext();
     expect(editor.selectNext()).toBe('finished');
   });
 
@@ -161,11 +183,23 @@ describe('selection', () => {
     expect(listVisibleRefDes()).toEqual(['TP1', 'TP3']);
   });
 
-  test('submitting a search selects its match', () => {
+  test('a search selects its match', () => {
     const { editor, getSelectedRefDes } = openEditor(['', '', '']);
     editor.setSearchText('tp3');
-    editor.selectSearchMatch();
     expect(getSelectedRefDes()).toBe('TP3');
+  });
+
+  test('a search prefers an exact designator to the selected match', () => {
+    const { editor, selectPoint, getSelectedRefDes } = openEditor(Array(10).fill(''));
+    selectPoint('TP10');
+    editor.setSearchText('TP1');
+    expect(getSelectedRefDes()).toBe('TP1');
+  });
+
+  test('the selected point stays listed when nothing matches', () => {
+    const { editor, listVisibleRefDes } = openEditor(['3.3', '3.3']);
+    editor.setFilter('failed');
+    expect(listVisibleRefDes()).toEqual(['TP1']);
   });
 });
 
@@ -176,6 +210,18 @@ describe('reloading', () => {
     editor.selectNext();
     editor.load(storedPoints);
     expect(editor.state.counts.pass).toBe(1);
+  });
+
+  test('keeps the selection on a point that was replaced', () => {
+    const { editor, selectPoint, storedPoints, getSelectedRefDes } = openEditor(['3.3', '5']);
+    selectPoint('TP2');
+    editor.load(
+      storedPoints.map((item) => ({
+        ...item,
+        point: { ...item.point, id: `new-${item.point.id}` },
+      })),
+    );
+    expect(getSelectedRefDes()).toBe('TP2');
   });
 
   test('keeps invalid text', () => {
