@@ -4,6 +4,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AboutScreen } from './features/about/AboutScreen';
 import { LicensesScreen } from './features/about/LicensesScreen';
 import { BackupScreen } from './features/backup/BackupScreen';
@@ -27,6 +28,9 @@ import { useColors } from './theme/use-theme';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+/** From iOS 26, a rightward drag anywhere goes back, which would take drags from the map. */
+const EDGE_SWIPE_ONLY: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
+
 export function AppNavigator(): ReactElement {
   const colors = useColors();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -47,15 +51,24 @@ export function AppNavigator(): ReactElement {
       >
         <Stack.Screen name="BoardList" component={BoardListScreen} />
         <Stack.Screen name="SessionList" component={SessionListScreen} />
-        <Stack.Screen name="PointEditor" component={PointEditorScreen} />
-        <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen name="PointEditor" component={PointEditorScreen} options={EDGE_SWIPE_ONLY} />
+        <Stack.Screen name="Capture" component={CaptureScreen} options={EDGE_SWIPE_ONLY} />
         <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
         <Stack.Screen name="SessionReadings" component={SessionReadingsScreen} />
-        <Stack.Screen name="SessionMap" component={SessionMapScreen} />
+        <Stack.Screen name="SessionMap" component={SessionMapScreen} options={EDGE_SWIPE_ONLY} />
         <Stack.Screen name="Compare" component={CompareScreen} />
-        <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        {/* Opened from Pro, these are iOS page sheets, whose insets differ from the window's. */}
+        <Stack.Group
+          screenLayout={({ children }) => (
+            <SafeAreaProvider>
+              <DialogHost>{children}</DialogHost>
+            </SafeAreaProvider>
+          )}
+        >
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
+        </Stack.Group>
         <Stack.Group screenOptions={modalOptions}>
           <Stack.Screen name="BoardEditor" component={BoardEditorScreen} />
           <Stack.Screen name="PointBulkEditor" component={PointBulkEditorScreen} />

@@ -36,7 +36,7 @@ export function Dialog({
     <Animated.View
       entering={FADE_IN}
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >

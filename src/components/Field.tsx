@@ -127,7 +127,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 0,
     paddingVertical: 8,
     fontSize: TEXT_STYLES.body.fontSize,
-    fontVariant: TEXT_STYLES.body.fontVariant,
     color: colors.text,
   },
   text: { fontFamily: FONTS.regular },

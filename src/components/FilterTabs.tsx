@@ -11,7 +11,7 @@ export function FilterTabs<Value extends string>({
   segments,
   value,
   onChange,
-}: Omit<SegmentedControlProps<Value>, 'style'>): ReactElement {
+}: Omit<SegmentedControlProps<Value>, 'width' | 'style'>): ReactElement {
   const styles = useStyles();
   const { size, gutter } = useLayout();
   const isCompact = size === 'compact';

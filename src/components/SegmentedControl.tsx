@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { MIN_TARGET_SIZE } from '../theme/use-layout';
 import { createThemedStyles } from '../theme/use-theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,6 +16,8 @@ export interface SegmentedControlProps<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** 'content' is for a control beside other views in a row, which Yoga would otherwise fill. */
+  width?: 'fill' | 'content';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +29,7 @@ export function SegmentedControl<Value extends string>({
   segments,
   value,
   onChange,
+  width = 'fill',
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -42,7 +46,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => {
               onChange(segment.value);
             }}
-            style={styles.target}
+            style={[styles.target, width === 'fill' && styles.growing]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -68,7 +72,8 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles((colors) => ({
   control: { flexDirection: 'row', borderRadius: 8, backgroundColor: colors.surfaceVariant },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: 44, padding: 3 },
+  target: { flexShrink: 1, minHeight: MIN_TARGET_SIZE, padding: 3 },
+  growing: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -31,7 +31,12 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   const animationConfigs = useBottomSheetTimingConfigs(TIMING);
   useHardwareBack(onClose);
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View
+      accessibilityViewIsModal
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
       <BottomSheet
         // An accessible container would hide the controls inside it from VoiceOver.
         accessible={false}

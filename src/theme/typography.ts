@@ -1,6 +1,9 @@
 import type { TextStyle } from 'react-native';
 
-/** PostScript names. Each weight is its own family, so styles never set `fontWeight`. */
+/**
+ * PostScript names. Each weight is its own family, so styles never set `fontWeight`. The files have
+ * no ligatures, which would turn "A->B" into an arrow and which `fontVariant` cannot turn off.
+ */
 export const FONTS = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
@@ -13,9 +16,7 @@ export const FONTS = {
 export type FontName = keyof typeof FONTS;
 
 function createTextStyle(font: FontName, fontSize: number, lineHeight: number): TextStyle {
-  // Ligatures would turn a signal name such as "A->B" into an arrow.
-  const fontVariant: TextStyle['fontVariant'] = ['no-common-ligatures', 'no-contextual'];
-  return { fontFamily: FONTS[font], fontSize, lineHeight, fontVariant };
+  return { fontFamily: FONTS[font], fontSize, lineHeight };
 }
 
 export const TEXT_STYLES = {

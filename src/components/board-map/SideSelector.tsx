@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Side } from '../../domain/types';
 import { SegmentedControl } from '../SegmentedControl';
 
@@ -16,8 +17,12 @@ export function SideSelector({ points, side, onChange }: SideSelectorProps): Rea
         { value: 'top', label: 'Top', count: topCount },
         { value: 'bottom', label: 'Bottom', count: points.length - topCount },
       ]}
+      width="content"
+      style={styles.control}
       value={side}
       onChange={onChange}
     />
   );
 }
+
+const styles = StyleSheet.create({ control: { alignSelf: 'center' } });

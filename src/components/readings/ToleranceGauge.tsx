@@ -116,28 +116,25 @@ const MAX_CROWDED_LABEL_LENGTH = 5;
 
 function TickLabels({ ticks }: Pick<GaugeScale, 'ticks'>): ReactElement {
   const styles = useStyles();
-  const [first, middle, last] = ticks;
-  const hasRoomForAll =
+  const canShowAll =
     ticks.every(({ label }) => label.length <= MAX_CROWDED_LABEL_LENGTH) &&
     ticks.every(({ position }, index) => position - (ticks[index - 1]?.position ?? -1) > 0.2);
-  const shownTicks = hasRoomForAll || !middle ? ticks : [first, last];
+  const shownTicks =
+    canShowAll || ticks.length < 3 ? ticks : ticks.filter((_, index) => index !== 1);
   return (
     <View style={styles.labels}>
-      {shownTicks.map(
-        (tick) =>
-          tick && (
-            <Text
-              key={tick.label}
-              variant="signalSmall"
-              color="textTertiary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1}
-              style={[styles.label, { left: `${tick.position * 100 - 30}%` }]}
-            >
-              {tick.label}
-            </Text>
-          ),
-      )}
+      {shownTicks.map((tick) => (
+        <Text
+          key={tick.label}
+          variant="signalSmall"
+          color="textTertiary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={[styles.label, { left: `${tick.position * 100 - 30}%` }]}
+        >
+          {tick.label}
+        </Text>
+      ))}
     </View>
   );
 }

@@ -73,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
   empty: { backgroundColor: colors.background },
   selected: { borderColor: colors.accent, backgroundColor: colors.surface },
   mark: { width: 8 },
-  value: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+  // With `flexGrow`, Yoga would widen the cell to `maxWidth` for any value that exceeds its minimum.
+  value: { minWidth: 71, flexShrink: 1, flexDirection: 'row' },
   unit: { minWidth: 26, maxWidth: 64 },
 }));

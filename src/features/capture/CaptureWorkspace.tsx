@@ -1,8 +1,9 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
+import { CoverableView } from '../../components/CoverableView';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { CheckIcon, CircleEllipsisIcon } from '../../components/icons';
@@ -97,7 +98,7 @@ export function CaptureWorkspace({ data, ...options }: CaptureWorkspaceProps): R
 
   return (
     <>
-      <View aria-hidden={overlay !== null} style={styles.screen}>
+      <CoverableView isCovered={overlay !== null}>
         <Screen
           title={session.title}
           subtitle={<Subtitle editor={editor} serialNumber={session.serialNumber} />}
@@ -115,7 +116,7 @@ export function CaptureWorkspace({ data, ...options }: CaptureWorkspaceProps): R
             }}
           />
         </Screen>
-      </View>
+      </CoverableView>
       {overlay?.kind === 'menu' && (
         <CaptureMenu data={data} actions={actions} onClose={closeOverlay} />
       )}
@@ -152,5 +153,3 @@ function Subtitle({ editor, serialNumber }: SubtitleProps): ReactElement {
     </Text>
   );
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -170,10 +170,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   wideKeypad: { paddingHorizontal: 16, paddingVertical: 12 },
   columns: { flexDirection: 'row', gap: KEY_GAP },
-  column: { minWidth: MIN_TARGET_SIZE, gap: KEY_GAP },
+  column: { gap: KEY_GAP },
   row: { flex: 1, flexDirection: 'row', gap: KEY_GAP },
-  prefixes: { flex: 45 },
-  digits: { flex: 184 },
-  functions: { flex: 53 },
-  navigation: { flex: 72 },
+  // Yoga adds `minWidth` to a flex share, so the minimum widths are flex bases.
+  prefixes: { flexBasis: MIN_TARGET_SIZE, flexGrow: MIN_TARGET_SIZE },
+  digits: { flexBasis: 168, flexGrow: 168, flexShrink: 1 },
+  functions: { flexBasis: 48, flexGrow: 48 },
+  navigation: { flexBasis: 66, flexGrow: 66 },
 }));

@@ -39,7 +39,7 @@ export function ValueInput({
   const [keyboard] = useState(() => new HardwareKeyboard());
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const unit = getDisplayedUnit(text, measured.point.unit);
-  const { fontFamily, fontSize: maxFontSize = 0, lineHeight, fontVariant } = TEXT_STYLES[variant];
+  const { fontFamily, fontSize: maxFontSize = 0, lineHeight } = TEXT_STYLES[variant];
   const columnCount = Math.max(1, text.length);
   const unitColumnCount = Math.min(unit.length, MAX_FITTED_UNIT_LENGTH) * UNIT_SIZE_RATIO;
   const fittedSize =
@@ -87,7 +87,6 @@ export function ValueInput({
             height: lineHeight,
             fontFamily,
             fontSize,
-            fontVariant,
             color: error === null && measured.result === 'fail' ? colors.fail : colors.text,
           },
         ]}

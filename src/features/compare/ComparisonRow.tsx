@@ -156,7 +156,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
   wrapping: { flexWrap: 'wrap' },
-  name: { flex: 1.4, minWidth: 110 },
+  name: { flex: 1.4 },
   value: { flex: 1 },
   valueContent: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   change: { width: 84 },

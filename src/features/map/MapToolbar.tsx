@@ -30,6 +30,7 @@ export function MapToolbar(props: MapToolbarProps): ReactElement {
             { value: 'results', label: 'Results' },
             { value: 'difference', label: isWide ? 'Difference from baseline' : 'Difference' },
           ]}
+          width="content"
           value={mode}
           onChange={onModeChange}
         />

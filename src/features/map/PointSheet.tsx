@@ -13,8 +13,6 @@ import type { PointDetailsProps } from './PointDetails';
 interface PointSheetProps extends PointDetailsProps {
   /** The height at which the bottom sheet leaves the map in view. */
   restingHeight: number;
-  /** False while another screen or sheet covers this one, and so owns Android's Back. */
-  isTopmost: boolean;
 }
 
 const TIMING = { duration: 240 };
@@ -22,11 +20,7 @@ const TIMING = { duration: 240 };
 const MIN_RESTING_HEIGHT = 160;
 
 /** Has no scrim, so the map stays usable. Docked, it covers its parent; otherwise it slides up. */
-export function PointSheet({
-  restingHeight,
-  isTopmost,
-  ...details
-}: PointSheetProps): ReactElement {
+export function PointSheet({ restingHeight, ...details }: PointSheetProps): ReactElement {
   const { isDocked, onClose } = details;
   const styles = useStyles();
   const animationConfigs = useBottomSheetTimingConfigs(TIMING);
@@ -34,9 +28,13 @@ export function PointSheet({
     () => [Math.max(restingHeight, MIN_RESTING_HEIGHT), '100%'],
     [restingHeight],
   );
+  useHardwareBack(onClose);
   return (
-    <View onAccessibilityEscape={onClose} style={[StyleSheet.absoluteFill, styles.container]}>
-      {isTopmost && <HardwareBackHandler onBack={onClose} />}
+    <View
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
       {isDocked ? (
         <ScrollView style={styles.docked}>
           <PointDetails {...details} />
@@ -61,11 +59,6 @@ export function PointSheet({
       )}
     </View>
   );
-}
-
-function HardwareBackHandler({ onBack }: { onBack: () => void }): null {
-  useHardwareBack(onBack);
-  return null;
 }
 
 const useStyles = createThemedStyles((colors) => ({

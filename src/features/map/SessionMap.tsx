@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View, useWindowDimensions } from 'react-native';
+import { CoverableView } from '../../components/CoverableView';
 import { BoardMap } from '../../components/board-map/BoardMap';
 import { createResultDots, getDefaultSide } from '../../components/board-map/map-dots';
 import { clamp } from '../../components/board-map/map-geometry';
@@ -21,7 +22,6 @@ import { useBoardHistory } from './use-board-history';
 interface SessionMapProps {
   view: SessionView;
   initialPointId: string | null;
-  isTopmost: boolean;
 }
 
 const SIDE_PANE_WIDTH = 380;
@@ -30,7 +30,7 @@ const MIN_TALL_HEIGHT = 600;
 /** In one column, the map's share of the window height. */
 const MAP_HEIGHT_RATIOS = { min: 0.22, max: 0.42 };
 
-export function SessionMap({ view, initialPointId, isTopmost }: SessionMapProps): ReactElement {
+export function SessionMap({ view, initialPointId }: SessionMapProps): ReactElement {
   const { measuredPoints, baseline, comparison } = view;
   const { session } = view.content;
   const { boardSnapshot } = session;
@@ -99,7 +99,6 @@ export function SessionMap({ view, initialPointId, isTopmost }: SessionMapProps)
       history={history}
       isDocked={isDocked}
       restingHeight={listHeight}
-      isTopmost={isTopmost}
       onSelect={setSelectedId}
       onClose={closeSheet}
     />
@@ -147,7 +146,7 @@ export function SessionMap({ view, initialPointId, isTopmost }: SessionMapProps)
           setListHeight(event.nativeEvent.layout.height);
         }}
       >
-        <View aria-hidden={selected !== undefined} style={styles.fill}>
+        <CoverableView isCovered={selected !== undefined}>
           <MapPointList
             measuredPoints={measuredPoints}
             comparedById={comparedById}
@@ -155,7 +154,7 @@ export function SessionMap({ view, initialPointId, isTopmost }: SessionMapProps)
             header={isSummaryUnderMap ? undefined : summary}
             onSelect={setSelectedId}
           />
-        </View>
+        </CoverableView>
         {isDocked && sheet}
       </View>
       {!isDocked && sheet}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -17,7 +16,6 @@ export function SessionMapScreen({ route, navigation }: RouteProps<'SessionMap'>
   const { sessionId, pointId = null } = route.params;
   const query = useSessionView(sessionId);
   const isCompact = useLayout().size === 'compact';
-  const isFocused = useIsFocused();
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   function openCompare(): void {
@@ -59,7 +57,6 @@ export function SessionMapScreen({ route, navigation }: RouteProps<'SessionMap'>
               key={`${view.content.session.id}/${pointId ?? ''}`}
               view={view}
               initialPointId={pointId}
-              isTopmost={isFocused && !isExportOpen}
             />
           </Screen>
           {isExportOpen && (

@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { CoverableView } from '../../components/CoverableView';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { FileInputIcon, PlusIcon } from '../../components/icons';
@@ -49,7 +49,6 @@ export function PointEditorScreen({ route }: RouteProps<'PointEditor'>): ReactEl
 function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
   const { board, points, activePoints } = data;
   const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const editor = useEditorState(data, opensNewPoint);
   const actions = usePointActions(data, editor);
@@ -112,10 +111,10 @@ function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
     mode.kind === 'select'
       ? createSelectingScreenProps(mode.designators)
       : createBrowsingScreenProps();
+  useHardwareBack(mode.kind === 'browse' ? undefined : closePanel);
   return (
     <>
-      {mode.kind !== 'browse' && isFocused && <HardwareBackHandler onBack={closePanel} />}
-      <View aria-hidden={Boolean(coveringDraft ?? sheetPoint)} style={styles.fill}>
+      <CoverableView isCovered={Boolean(coveringDraft ?? sheetPoint)}>
         <Screen {...screenProps}>
           {points.length === 0 && !draft ? (
             <NoPointsState onAdd={actions.openNewPoint} onImport={openImport} />
@@ -135,7 +134,7 @@ function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
             </View>
           )}
         </Screen>
-      </View>
+      </CoverableView>
       {coveringDraft && (
         <PointFormScreen
           data={data}
@@ -165,11 +164,6 @@ function HeaderAction(props: {
 }): ReactElement {
   const isCompact = useLayout().size === 'compact';
   return isCompact ? <IconButton {...props} /> : <Button variant="text" {...props} />;
-}
-
-function HardwareBackHandler({ onBack }: { onBack: () => void }): null {
-  useHardwareBack(onBack);
-  return null;
 }
 
 const styles = StyleSheet.create({

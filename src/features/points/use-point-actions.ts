@@ -57,6 +57,7 @@ export function usePointActions(data: EditorData, editor: EditorState): PointAct
       setMode({ kind: 'place', pointId });
     } else {
       const editDraft = { intent: 'edit', initial: point, source: point } as const;
+      Keyboard.dismiss();
       requestMode({ kind: 'form', pointId, draft: editDraft });
     }
   });
@@ -67,6 +68,7 @@ export function usePointActions(data: EditorData, editor: EditorState): PointAct
 
   function openNewPoint(): void {
     if (activePoints.length < MAX_ACTIVE_POINT_COUNT) {
+      Keyboard.dismiss();
       requestMode(createAddMode(createBlankPoint(data, editor.viewSide)));
     } else {
       showRefusal('This board is full', BOARD_FULL_MESSAGE);

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, use, useCallback, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
+import { CoverableView } from '../../components/CoverableView';
 import { Button } from '../../components/Button';
 import type { ButtonVariant } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -47,9 +48,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
 
   return (
     <DialogContext value={showDialog}>
-      <View aria-hidden={dialogs.length > 0} style={styles.screen}>
-        {children}
-      </View>
+      <CoverableView isCovered={dialogs.length > 0}>{children}</CoverableView>
       {dialogs[0]}
     </DialogContext>
   );
@@ -84,5 +83,3 @@ function ChoiceDialog<Choice>({ request, onChoose }: ChoiceDialogProps<Choice>):
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });
