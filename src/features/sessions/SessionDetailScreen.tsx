@@ -14,7 +14,7 @@ import { useAppNavigation } from '../shell/routes';
 import type { RouteProps } from '../shell/routes';
 import { useQuery } from '../shell/use-query';
 import { readSessionDetail } from './session-view';
-import type { SessionDetailData } from './session-view';
+import type { SessionDetailData, SessionView } from './session-view';
 import { SessionActionList } from './SessionActionList';
 import { SessionOverview } from './SessionOverview';
 import { SessionReadings, useReadingRenderer } from './SessionReadings';
