@@ -100,6 +100,7 @@ async function readReadings(
 ): Promise<{ readings: Reading[]; damaged: SessionHeader[] }> {
   const readings: Reading[] = [];
   const damaged: SessionHeader[] = [];
+  const shareIds = createIdSharer();
   for (const [index, header] of sessions.entries()) {
     const content = await readSessionContent(database, header.id);
     const pause = (): Promise<void> => report(index / sessions.length);
@@ -112,11 +113,28 @@ async function readReadings(
       (await findInBatches(content.readings, RECORD_BATCH_SIZE, pause, validators.readings)) ===
         null &&
       findSessionReferenceProblem(content) === null;
-    if (isIntact) for (const reading of content.readings) readings.push(reading);
+    if (isIntact) for (const reading of content.readings) readings.push(shareIds(reading));
     else damaged.push(header);
     await report((index + 1) / sessions.length);
   }
   return { readings, damaged };
+}
+
+/**
+ * Returns a function that points a reading's references at one shared string per id. `JSON.parse`
+ * gives each reading its own copies, which are a third of its memory.
+ */
+function createIdSharer(): (reading: Reading) => Reading {
+  const ids = new Map<string, string>();
+  function getSharedId(id: string): string {
+    if (!ids.has(id)) ids.set(id, id);
+    return ids.get(id) ?? id;
+  }
+  return (reading) => {
+    reading.sessionId = getSharedId(reading.sessionId);
+    reading.testPointId = getSharedId(reading.testPointId);
+    return reading;
+  };
 }
 
 async function findBoardProblem(

@@ -1,4 +1,5 @@
-const TIME_SLICE_MS = 50;
+/** A slice and the step that overruns it, such as verifying 500 readings, must stay under 100 ms. */
+const TIME_SLICE_MS = 30;
 
 /**
  * Returns a function to await between the steps of long work. It yields to the event loop once

@@ -5,7 +5,8 @@ export function normalizeText(text: string): string {
 
 /** Orders by UTF-16 code units, as RFC 8785 does. ISO times sort chronologically under it. */
 export function compareCodeUnits(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
+  if (left < right) return -1;
+  return left === right ? 0 : 1;
 }
 
 /** Returns "1 point" or "2 points". `noun` must have a regular plural. */

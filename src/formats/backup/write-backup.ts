@@ -2,7 +2,7 @@ import { TextEncoder } from '@exodus/bytes/encoding.js';
 import { sortById } from '../../domain/checksum';
 import type { CreateSha256 } from '../../domain/checksum';
 import { compareCodeUnits } from '../../domain/text';
-import type { Reading, Session, SessionHeader } from '../../domain/types';
+import type { Session, SessionHeader } from '../../domain/types';
 import { BACKUP_APP_FORMAT, BACKUP_SCHEMA_VERSION } from './backup-file';
 import type { BackupRecords, JsonObject } from './backup-file';
 import { splitIntoBatches } from './batches';
@@ -80,9 +80,9 @@ async function planFile(
     schemaVersion: BACKUP_SCHEMA_VERSION,
     createdAt: options.createdAt,
     boards: sortById(source.boards),
-    testPoints: sortById(source.testPoints),
+    testPoints: await sortInBuckets(source.testPoints, () => report(0)),
     sessions: sortById(source.sessions),
-    readings: await sortReadings(source.readings, () => report(0)),
+    readings: await sortInBuckets(source.readings, () => report(0)),
   };
   const loadSession = (item: unknown): Promise<Session> =>
     options.loadSession(item as SessionHeader);
@@ -114,20 +114,23 @@ async function planFile(
 }
 
 /** One sort of 200,000 readings blocks for a second, so this sorts 256 buckets by id prefix. */
-async function sortReadings(readings: Reading[], pause: () => Promise<void>): Promise<Reading[]> {
-  const buckets = new Map<string, Reading[]>();
-  for (const batch of splitIntoBatches(readings)) {
-    for (const reading of batch) {
-      const prefix = reading.id.slice(0, 2);
+async function sortInBuckets<Item extends { id: string }>(
+  items: Item[],
+  pause: () => Promise<void>,
+): Promise<Item[]> {
+  const buckets = new Map<string, Item[]>();
+  for (const batch of splitIntoBatches(items)) {
+    for (const item of batch) {
+      const prefix = item.id.slice(0, 2);
       const bucket = buckets.get(prefix);
-      if (bucket) bucket.push(reading);
-      else buckets.set(prefix, [reading]);
+      if (bucket) bucket.push(item);
+      else buckets.set(prefix, [item]);
     }
     await pause();
   }
-  const sorted: Reading[] = [];
+  const sorted: Item[] = [];
   for (const [, bucket] of [...buckets].sort(([left], [right]) => compareCodeUnits(left, right))) {
-    for (const reading of sortById(bucket)) sorted.push(reading);
+    for (const item of sortById(bucket)) sorted.push(item);
     await pause();
   }
   return sorted;
