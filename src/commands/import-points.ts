@@ -2,7 +2,7 @@ import { getDesignatorKey } from '../domain/designators';
 import { MAX_ACTIVE_POINT_COUNT } from '../domain/field-limits';
 import { findPointError, getNextOrder } from '../domain/point-changes';
 import type { TestPoint } from '../domain/types';
-import { planFrame } from '../formats/import/placement';
+import { placePart, planFrame } from '../formats/import/placement';
 import type { PartPosition } from '../formats/import/placement';
 import { isWritten, planRows } from '../formats/import/plan-import';
 import type { ImportChoices } from '../formats/import/plan-import';
@@ -59,9 +59,8 @@ export function importPoints(
       return { kind: 'confirmationRequired', lockedCount };
     }
 
-    const placesPoints = planned.some(
-      ({ row, definition }) => row.xMm !== null && definition.x !== null,
-    );
+    const placesPoints =
+      frame && planned.some(({ row }) => placePart(row, frame, request.flipsBottomX));
     const framedBoard = placesPoints ? { ...board, ...frame } : board;
     await commitPointChanges(context, { board: framedBoard, points }, { edits, lockedIds });
     return { kind: 'ok' };

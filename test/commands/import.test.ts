@@ -1,6 +1,7 @@
 import { pickPointFile } from '../../src/commands/import-file';
 import { importPoints } from '../../src/commands/import-points';
 import type { ImportRequest } from '../../src/commands/import-points';
+import type { TestPoint } from '../../src/domain/types';
 import { readActivePoints, readBoard, readPoints } from '../../src/storage/queries';
 import { createPickedFile } from '../fakes/fake-files';
 import { buildBoard, buildPoint, buildPoints, buildSealedSession } from '../support/builders';
@@ -106,10 +107,47 @@ describe('a designator that is already on the board', () => {
 
   test('takes the file’s limits', async () => {
     const { importLines, listPoints } = await openBoard({ points: [point] });
-    await importLines(['Ref,Max', 'TP1,30 mA']);
+    await importLines(['Ref,Min,Max', 'TP1,,30 mA']);
     expect(await listPoints()).toMatchObject([
       { unit: 'mA', tolType: 'range', tolValue: null, maxValue: 30 },
     ]);
+  });
+
+  const range = buildPoint({ tolType: 'range', tolValue: null, minValue: 3.2, maxValue: 3.4 });
+
+  test.each<[string, string[], Partial<TestPoint>]>([
+    ['keeps the bound that has no column', ['Ref,Max', 'TP1,3.45'], { maxValue: 3.45 }],
+    [
+      'converts the kept bound and nominal to the file’s unit',
+      ['Ref,Min (mV)', 'TP1,3100'],
+      { unit: 'mV', nominal: 3300, minValue: 3100, maxValue: 3400 },
+    ],
+    ['loses a bound whose cell is empty', ['Ref,Min,Max', 'TP1,,3.4'], { minValue: null }],
+    [
+      'loses a nominal that the new bounds exclude',
+      ['Ref,Min,Max', 'TP1,4.75,5.25'],
+      { nominal: null, minValue: 4.75, maxValue: 5.25 },
+    ],
+    ['is unchanged by a nominal outside its bounds', ['Ref,Nominal', 'TP1,5'], {}],
+    ['is unchanged by a maximum below the kept minimum', ['Ref,Max', 'TP1,3'], {}],
+    ['is unchanged by one bound of another quantity', ['Ref,Max', 'TP1,30 mA'], {}],
+  ])('%s', async (_, lines, changes) => {
+    const { importLines, listPoints } = await openBoard({ points: [range] });
+    await importLines(lines);
+    expect(await listPoints()).toEqual([{ ...range, ...changes }]);
+  });
+
+  test('keeps the lower bound of its tolerance when the file has only a maximum', async () => {
+    const { importLines, listPoints } = await openBoard({ points: [point] });
+    await importLines(['Ref,Max', 'TP1,3.4']);
+    expect(await listPoints()).toMatchObject([{ minValue: 3.135, maxValue: 3.4 }]);
+  });
+
+  test('keeps its position when the row is outside the outline', async () => {
+    const framedBoard = { ...board, cadOriginX: 0, cadOriginY: 0 };
+    const { importLines, listPoints } = await openBoard({ boards: [framedBoard], points: [point] });
+    await importLines(['Ref,X,Y', 'TP1,900,900']);
+    expect(await listPoints()).toEqual([point]);
   });
 
   test('converts a new nominal to the unit of the tolerance that it keeps', async () => {

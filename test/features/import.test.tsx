@@ -58,6 +58,11 @@ test('the user chooses the designator column when none is recognized', async () 
   expect(await screen.findByRole('checkbox', { name: /^Ausgang, VOUT/ })).toBeChecked();
 });
 
+test('a limit column that is not matched is named before the preview', async () => {
+  await pickLines(['Ref,Unit,Min,Max at full load', 'TP2,V,3.2,3.4']);
+  expect(await screen.findByText(/Not imported: “Max at full load”/)).toBeOnTheScreen();
+});
+
 test('rows with a bare tolerance are accepted once the user says what it means', async () => {
   await pickLines(['Ref,Unit,Nominal,Tolerance', 'TP2,V,5,2']);
   await pressControl(/^Columns/);

@@ -13,7 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import { useHardwareBack } from '../../components/use-hardware-back';
 import { assignColumn } from '../../formats/import/columns';
 import { detectLengthUnit } from '../../formats/import/lengths';
-import { getCell } from '../../formats/import/point-table';
+import { getCell, quoteCell } from '../../formats/import/point-table';
 import type { ColumnField, PointTable } from '../../formats/import/point-table';
 import { BARE_TOLERANCE_ADVICE } from '../../formats/import/read-limits';
 import { createThemedStyles } from '../../theme/use-theme';
@@ -89,6 +89,12 @@ export function ColumnsStep({ table, draft, onDone }: ColumnsStepProps): ReactEl
               tone="info"
               title="Which column has the designators?"
               message="Every point needs one, such as TP1. The other fields are optional."
+            />
+          )}
+          {draft.unmatchedLimitColumns.length > 0 && (
+            <Banner
+              title="Some limits may be missing"
+              message={`Not imported: ${draft.unmatchedLimitColumns.map(quoteCell).join(', ')}. Match the columns that you need below.`}
             />
           )}
           {hasBareTolerances && (

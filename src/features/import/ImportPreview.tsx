@@ -32,7 +32,9 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
   const navigation = useAppNavigation();
   const draft = useImportDraft(target, file);
   const [step, setStep] = useState<'preview' | 'columns' | 'map'>(
-    file.options.columns.refDes === undefined ? 'columns' : 'preview',
+    file.options.columns.refDes === undefined || draft.unmatchedLimitColumns.length > 0
+      ? 'columns'
+      : 'preview',
   );
   const { allowLeaving } = useDiscardGuard(draft.hasChanges);
   const { runImport, isImporting } = useRunImport(target.board.id, () => {

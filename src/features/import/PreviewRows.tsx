@@ -21,7 +21,10 @@ const ACTIONS: Record<PlannedRow['action'], { mark: StatusMark; note: string }> 
   update: { mark: 'pass', note: 'Updates the point on the board' },
   skip: { mark: 'skipped', note: 'Skipped: already on the board' },
   unchanged: { mark: 'skipped', note: 'Same as on the board' },
-  conflict: { mark: 'fail', note: 'Left out: its unit or nominal doesn’t fit the point’s limits' },
+  conflict: {
+    mark: 'fail',
+    note: 'Left out: its values don’t fit the limits that the point keeps',
+  },
 };
 
 export const CandidateRow = memo(function CandidateRow({

@@ -3,6 +3,7 @@ import type { ImportRequest } from '../../commands/import-points';
 import type { Board, Outline, TestPoint } from '../../domain/types';
 import { listCandidates } from '../../formats/import/candidates';
 import type { Candidates } from '../../formats/import/candidates';
+import { listUnmatchedLimitColumns } from '../../formats/import/columns';
 import type { PointFile } from '../../formats/import/parse-point-file';
 import { detectNegatedBottomX, planFrame } from '../../formats/import/placement';
 import { isWritten, planRows } from '../../formats/import/plan-import';
@@ -18,6 +19,8 @@ export interface ImportTarget {
 /** The user's choices for one file, and what importing it with them would do. */
 export interface ImportDraft {
   options: ReadOptions;
+  /** The names of unused columns that may hold limits. */
+  unmatchedLimitColumns: string[];
   request: ImportRequest;
   /** The board's outline after the import. */
   outline: Outline;
@@ -42,11 +45,12 @@ export function useImportDraft(
   // Keyed by row number, so that the selection survives a change of columns or units.
   const [selection, setSelection] = useState<ReadonlyMap<number, boolean>>(new Map());
 
-  const { parts, candidates, isBottomNegated } = useMemo(() => {
+  const { parts, candidates, unmatchedLimitColumns, isBottomNegated } = useMemo(() => {
     const result = options === file.options ? file : readRows(file.table, options);
     return {
       parts: result.rows,
       candidates: listCandidates(result, file.table.format),
+      unmatchedLimitColumns: listUnmatchedLimitColumns(file.table, options.columns),
       isBottomNegated: detectNegatedBottomX(board, activePoints, result.rows),
     };
   }, [file, options, board, activePoints]);
@@ -76,6 +80,7 @@ export function useImportDraft(
   ];
   return {
     options,
+    unmatchedLimitColumns,
     request: { rows: selectedRows.map(({ row }) => row), parts, flipsBottomX, existingPoints },
     outline: frame ?? board,
     testPoints,

@@ -4,15 +4,15 @@ import { listMeasuredPoints } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import { formatReadingValue } from '../../domain/reading-format';
 import type { Limits, SessionContent } from '../../domain/types';
+import { SESSION_CSV_HEADER } from './session-csv-header';
 
-const HEADER = 'refDes,signal,unit,nominal,tolType,tolValue,value,result,note'.split(',');
 /** Excel reads a CSV file as UTF-8 only when it starts with a byte order mark. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const NEWLINE = '\r\n';
 
 /** Returns one row per snapshot point, in measuring order. */
 export function formatSessionCsv(content: SessionContent): string {
-  const table = Papa.unparse([HEADER, ...listMeasuredPoints(content).map(createRow)], {
+  const table = Papa.unparse([SESSION_CSV_HEADER, ...listMeasuredPoints(content).map(createRow)], {
     newline: NEWLINE,
     // LibreOffice also splits at semicolons and tabs, which would start an unescaped cell.
     quotes: (cell: string) => /[;\t]/.test(cell),

@@ -38,8 +38,8 @@ const TABLE_PATTERNS: NamePatterns = {
     /^(expected|allowed|acceptable|pass)?(limits?|range|spec|specification)$/,
   ],
   toleranceType: [/^(tol|tolerance|limit)type$/],
-  min: [/^v?(min|minimum|lo|low|lower)(value|limit|bound|voltage|v)?$|^lsl$/],
-  max: [/^v?(max|maximum|hi|high|upper)(value|limit|bound|voltage|v)?$|^usl$/],
+  min: [/^v?(min|minimum|lo|low|lower)(allowed|spec)?(value|limit|bound|voltage|v)?$|^lsl$/],
+  max: [/^v?(max|maximum|hi|high|upper)(allowed|spec)?(value|limit|bound|voltage|v)?$|^usl$/],
   // Not "note": in the app's CSV export that column is the note of a reading.
   instruction: [/^(instructions?|procedure|method|(test)?conditions?)$/, /^(notes|purpose)$/],
 };
@@ -48,6 +48,9 @@ const MAX_NAME_LENGTH = 60;
 /** "Nominal (V)", "X [mm]", "Min / mA", "Max in mV", "Min_mV", "Tol %". */
 const UNIT_SUFFIX_PATTERN =
   /[([]([^()[\]]*)[)\]]$|(?:[\s_/,]|\sin\s)([pnuµμmkM]?(?:V|A|Ω|Hz|W|[oO]hms?)|mm|cm|mils?|inch)$|(%)$/;
+/** A word of a column name that suggests a limit or its unit. */
+const LIMIT_WORD_PATTERN =
+  /(^|[^a-z])([vir]?(min|max)(?!ute)|tol|limit|(nom(inal)?|lo(w|wer)?|hi(gh)?|upper|spec|[lu]s?l)(?![a-z]))|^units?$|^[±+-]|^(from|to)$/;
 const DESIGNATOR_PATTERN = /^[A-Z]{1,4}[ _$-]?\d{1,5}[A-Z]?$/i;
 const SAMPLE_ROW_COUNT = 50;
 
@@ -65,8 +68,13 @@ export function getColumnKey(name: string): string {
     .replace(/[^a-z\d\u4E00-\u9FFF]/g, '');
 }
 
+/** Also removes a trailing footnote mark or colon. */
 function shortenName(name: string): string {
-  return name.slice(0, MAX_NAME_LENGTH).normalize('NFKC').trim();
+  return name
+    .slice(0, MAX_NAME_LENGTH)
+    .normalize('NFKC')
+    .replace(/[*†:\s]+$/, '')
+    .trim();
 }
 
 export function hasRotationColumn(names: readonly string[]): boolean {
@@ -121,6 +129,26 @@ export function matchColumns(table: PointTable): ColumnIndexes {
     }
   }
   return columns;
+}
+
+/** Returns the names of unused columns that may hold a limit, which an import would lack. */
+export function listUnmatchedLimitColumns(table: PointTable, columns: ColumnIndexes): string[] {
+  if (table.format !== 'table') return [];
+  const usedIndexes = Object.values(columns);
+  return table.columnNames.filter(
+    (name, index) =>
+      !usedIndexes.includes(index) &&
+      LIMIT_WORD_PATTERN.test(name.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase()) &&
+      table.rows.some((row) => getCell(row, index) !== ''),
+  );
+}
+
+/** Tells whether `cells` are column names. One or two known words may as well be data. */
+export function isHeaderLike(cells: readonly string[]): boolean {
+  if (cells.some((cell) => /^[-+±<>.]*\d/.test(cell) || isDesignatorLike(cell))) return false;
+  const columns = matchColumnNames(cells);
+  const hasKeyColumns = 'refDes' in columns || ('min' in columns && 'max' in columns);
+  return Object.keys(columns).length >= (hasKeyColumns ? 2 : 3);
 }
 
 function holdsDesignators({ rows }: PointTable, columnIndex: number): boolean {

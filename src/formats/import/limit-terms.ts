@@ -1,5 +1,4 @@
-import { getPrefixExponent, parseUnit } from '../../domain/units';
-import { getColumnKey, getColumnUnit } from './columns';
+import { getPrefixExponent } from '../../domain/units';
 import { quoteCell, RowError } from './point-table';
 import type { LimitField } from './point-table';
 
@@ -13,38 +12,46 @@ const MINIMUM_PATTERN = /^(?:>=?|≥|min\.?\s)(.+)$|^(.+)\smin\.?$/i;
 const RANGE_PATTERN = /^(.*?)(?:\.{2,3}|…|\sto\s|~)(.*)$/i;
 /** "3 - 4.2", "3V–4.2V". The dash of an exponent ("1e-3") is not a range. */
 const DASH_RANGE_PATTERN = /^(.*?\d(?:\s?[^\d\seE.,+\-–][^\d\s\-–]*)?)\s*[-–]\s*(.*\d.*)$/;
-const SUFFIX_PATTERN = /^[-+−]?\s*[\d.,]+(?:e[-+]?\d+)?\s*(.*)$/i;
-/** Units without SI prefixes that are recognized after a number. */
-const OTHER_UNIT_PATTERN = /^(°[CF]|%|dB[a-zµ]*|ppm|rpm|[mµuk]?V(dc|ac|pp|rms))$/i;
-const UNIT_SPELLINGS: [RegExp, string][] = [
-  [/^micro/i, 'µ'],
-  [/^milli/i, 'm'],
-  [/^kilo/i, 'k'],
-  [/^mega/i, 'M'],
-  [/v(olts?)?$/i, 'V'],
-  [/amp(ere)?s?$/i, 'A'],
-  [/watts?$/i, 'W'],
-  [/hertz$/i, 'Hz'],
-  [/\s?(r|ohms?)$/i, 'Ω'],
-];
+const SUFFIX_PATTERN = /^[-+−–]?\s*[\d.,]+(?:e[-+]?\d+)?\s*(.*)$/i;
 
-/** Splits a Nominal or Tolerance cell, either of which may hold a whole limit. */
-export function splitLimitCell(cell: string, name: 'nominal' | 'tolerance'): TermTexts {
+/** Splits a cell of the column `field`. A Nominal or Tolerance cell may hold a whole limit. */
+export function splitLimitCell(cell: string, field: LimitField): TermTexts {
+  const max = matchBound(MAXIMUM_PATTERN, cell);
+  const min = matchBound(MINIMUM_PATTERN, cell);
+  if (field === 'min') return { min: min ?? cell };
+  if (field === 'max') return { max: max ?? cell };
   const text = cell.replace(PLUS_MINUS_PATTERN, '±');
   const signIndex = text.indexOf('±');
   if (signIndex >= 0) {
     return { nominal: text.slice(0, signIndex).trim(), tolerance: text.slice(signIndex) };
   }
-  const [, maxAfter, maxBefore] = MAXIMUM_PATTERN.exec(text) ?? [];
-  if (maxAfter ?? maxBefore) return { max: (maxAfter ?? maxBefore)?.trim() };
-  const [, minAfter, minBefore] = MINIMUM_PATTERN.exec(text) ?? [];
-  if (minAfter ?? minBefore) return { min: (minAfter ?? minBefore)?.trim() };
+  if (max) return { max };
+  if (min) return { min };
+  return splitRange(text) ?? { [field]: text };
+}
+
+function matchBound(pattern: RegExp, cell: string): string | undefined {
+  const [, afterOperator, beforeOperator] = pattern.exec(cell) ?? [];
+  return (afterOperator ?? beforeOperator)?.trim();
+}
+
+function splitRange(cell: string): TermTexts | null {
   // A leading "~" means "about", not "up to".
-  const range = text.startsWith('~')
-    ? null
-    : (RANGE_PATTERN.exec(text) ?? DASH_RANGE_PATTERN.exec(text));
-  const [, min = '', max = ''] = range ?? [];
-  return min || max ? shareRangeUnit(text, min.trim(), max.trim()) : { [name]: text };
+  if (cell.startsWith('~')) return null;
+  const explicitRange = RANGE_PATTERN.exec(cell);
+  const [, min = '', max = ''] = explicitRange ?? DASH_RANGE_PATTERN.exec(cell) ?? [];
+  if (!explicitRange) assertDashIsNotSign(cell, min, max);
+  return min || max ? shareRangeUnit(cell, min.trim(), max.trim()) : null;
+}
+
+/** "-5.25 -4.75" may end at -4.75. "-5 - 5" and "-5 - 0" have one sensible meaning. */
+function assertDashIsNotSign(cell: string, min: string, max: string): void {
+  if (!/^[-−–]/.test(min) || /^[-−–+]/.test(max)) return;
+  const [minDigits, maxDigits] = [min, max].map((text) => /[\d.,]+/.exec(text)?.[0]);
+  if (maxDigits === minDigits || maxDigits === '0') return;
+  throw new RowError(
+    `range ${quoteCell(cell)} can be read two ways. Write ${min} to -${max} or ${min} to +${max}.`,
+  );
 }
 
 /** In "100 to 200 mV" the unit belongs to both numbers. In "1 to 10k" the prefix may or may not. */
@@ -64,24 +71,8 @@ export function getSuffix(text: string): string {
   return (SUFFIX_PATTERN.exec(text)?.[1] ?? '').replace(/\d/g, '').trim();
 }
 
-/** Returns `text` as the unit of a point, or '' when it is not known to be a unit. */
-export function recognizeUnit(text: string): string {
-  const symbol = UNIT_SPELLINGS.reduce(
-    (spelling, [pattern, replacement]) => spelling.replace(pattern, replacement),
-    text,
-  );
-  if (parseUnit(symbol)) return symbol;
-  return OTHER_UNIT_PATTERN.test(text) ? text : '';
-}
-
-/** Returns the unit in the name of a limit column, or ''. */
-export function getLimitColumnUnit(name: string): string {
-  if (/(pct|percent)$/.test(getColumnKey(name))) return '%';
-  const text = getColumnUnit(name)
-    .replace(/^(±|\+\/?-)\s?/, '')
-    // In a header written in capitals, "MV" is millivolts.
-    .replace(/^M(?=[VAW]$)/, 'm');
-  // An unknown short word is kept, so that rows in another unit are refused and not misread.
-  const mayBeUnit = /^(?!min|max|typ|nom|abs)[a-zµμ]{1,5}$/i.test(text);
-  return recognizeUnit(text) || (mayBeUnit ? text : '');
+/** Removes a suffix that follows all digits. "3V3" and "4k7" are returned unchanged. */
+export function removeSuffix(text: string): string {
+  const suffix = getSuffix(text);
+  return suffix !== '' && text.endsWith(suffix) ? text.slice(0, -suffix.length) : text;
 }

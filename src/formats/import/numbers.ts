@@ -12,10 +12,10 @@ const PLACEHOLDER_PATTERN = /^([-–—]+|n\/?a)$/i;
 
 /**
  * Returns the decimal separator that the file's unambiguous numbers use, or null when they use
- * both. Without any, a semicolon delimiter suggests a decimal-comma locale, so it is null too.
+ * both. Without any, only a comma delimiter or a CAD format implies a decimal point.
  */
 export function detectDecimalSeparator(
-  { rows, delimiter }: PointTable,
+  { rows, delimiter, format }: PointTable,
   { nominal, tolerance, min, max, x, y }: ColumnIndexes,
 ): DecimalSeparator | null {
   const separators = new Set<string | undefined>();
@@ -27,7 +27,8 @@ export function detectDecimalSeparator(
       }
     }
   }
-  if (separators.size === 0) return delimiter === ';' ? null : '.';
+  const impliesPoint = format === 'table' ? delimiter === ',' : delimiter !== ';';
+  if (separators.size === 0) return impliesPoint ? '.' : null;
   if (separators.size > 1) return null;
   return separators.has(',') ? ',' : '.';
 }
@@ -50,8 +51,8 @@ export function assertUnambiguous(
   const asDecimal = decimalSeparator
     ? text.replace(separator, decimalSeparator)
     : text.replace(/[.,]\d{3}/, (fraction) => `${fraction}0`);
-  const readings = `${text.replace(separator, '')} or ${asDecimal}`;
-  throw new RowError(`${label} ${quoteCell(text)} can be read two ways. Write ${readings}.`);
+  const alternatives = `${text.replace(separator, '')} or ${asDecimal}`;
+  throw new RowError(`${label} ${quoteCell(text)} can be read two ways. Write ${alternatives}.`);
 }
 
 /** Parses `text` as a value in `unit`, with either separator as the decimal one. */

@@ -1,5 +1,5 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+import { toHex } from '@exodus/bytes/hex.js';
+import { ensureString } from 'ensure-string';
 import type { PointTable, ReadOptions } from './point-table';
 import { readNetlist } from './read-netlist';
 import { detectReadOptions, readRows } from './read-rows';
@@ -24,15 +24,8 @@ export interface PointFile extends ReadRowsResult {
 }
 
 export type ParsedPointFile =
-  | ({ kind: 'parsed' } & PointFile)
-  /** No column is known to hold designators, so the user has to choose one. */
-  | ({ kind: 'designatorColumnRequired' } & PointFile)
-  | { kind: 'refused'; reason: FileRefusalReason };
+  ({ kind: 'parsed' } & PointFile) | { kind: 'refused'; reason: FileRefusalReason };
 
-/** Detection costs about 13 ms per kB on Hermes, so valid UTF-8 skips it. */
-const DETECTION_BYTE_COUNT = 100_000;
-/** An invalid byte, or a control character such as UTF-16's NUL and ISO-2022's ESC. */
-const OTHER_ENCODING_PATTERN = /\uFFFD|[^\P{Cc}\t\n\r]/u;
 const SIGNATURE_BYTE_COUNT = 16;
 /** Matched against the first bytes in hexadecimal. */
 const SIGNATURES: [FileRefusalReason, RegExp][] = [
@@ -48,7 +41,7 @@ const TEXT_SIGNATURES: [FileRefusalReason, RegExp][] = [
 ];
 /** Control characters other than tab and line feed, and zero-width spaces. */
 const INVISIBLE_PATTERN = /[^\P{Cc}\t\n]|[\u200B\uFEFF]/gu;
-/** Text has a stray control character at most; random bytes have about 20 %. */
+/** Text has a stray control character at most; random bytes have about 13 %. */
 const MAX_INVISIBLE_SHARE = 0.05;
 /** A 5 MB netlist has about 70,000 lines. These two limits bound the memory of a parse. */
 const MAX_LINE_COUNT = 100_000;
@@ -56,14 +49,11 @@ const MAX_LINE_LENGTH = 20_000;
 
 /** Recognizes the format from the content. `fileName` only tells the side of a one-sided file. */
 export function parsePointFile(bytes: Uint8Array, fileName: string): ParsedPointFile {
-  const signature = [...bytes.subarray(0, SIGNATURE_BYTE_COUNT)]
-    .map((byte) => byte.toString(16).padStart(2, '0'))
-    .join('');
+  const signature = toHex(bytes.subarray(0, SIGNATURE_BYTE_COUNT));
   const binaryReason = findRefusal(SIGNATURES, signature);
   if (binaryReason) return createRefusal(binaryReason);
 
-  const decoded = decodeText(bytes)?.replace(/\r\n?/g, '\n');
-  if (decoded === undefined) return createRefusal('notText');
+  const decoded = ensureString(bytes).replace(/\r\n?/g, '\n');
   const text = decoded.replace(INVISIBLE_PATTERN, '');
   if (text.length < decoded.length * (1 - MAX_INVISIBLE_SHARE)) return createRefusal('notText');
   if (text.trim() === '') return createRefusal('empty');
@@ -78,21 +68,7 @@ export function parsePointFile(bytes: Uint8Array, fileName: string): ParsedPoint
   if (!table) return createRefusal('notTable');
   if (table.rows.length === 0) return createRefusal('noRows');
   const options = detectReadOptions(table, fileName);
-  const kind = options.columns.refDes === undefined ? 'designatorColumnRequired' : 'parsed';
-  return { kind, table, options, ...readRows(table, options) };
-}
-
-/** Returns null when the detected encoding is one that `TextDecoder` rejects, such as UTF-32. */
-function decodeText(bytes: Uint8Array): string | null {
-  const utf8Text = new TextDecoder().decode(bytes);
-  if (!OTHER_ENCODING_PATTERN.test(utf8Text)) return utf8Text;
-  try {
-    const encoding = detect(bytes.subarray(0, DETECTION_BYTE_COUNT));
-    return new TextDecoder(encoding ?? undefined).decode(bytes);
-  } catch (error) {
-    if (error instanceof RangeError) return null;
-    throw error;
-  }
+  return { kind: 'parsed', table, options, ...readRows(table, options) };
 }
 
 function findRefusal(

@@ -1,5 +1,5 @@
 import { getDesignatorKey } from '../../domain/designators';
-import { findLimitsError } from '../../domain/limits';
+import { findLimitsError, getBounds } from '../../domain/limits';
 import { isSameDefinition } from '../../domain/point-changes';
 import type { PointDefinition } from '../../domain/point-changes';
 import type { Limits, TestPoint } from '../../domain/types';
@@ -7,6 +7,7 @@ import { convertValue } from '../../domain/units';
 import { placePart } from './placement';
 import type { CadFrame } from './placement';
 import type { PointRow } from './point-table';
+import { isNominalOutsideBounds } from './read-limits';
 
 export interface ImportChoices {
   flipsBottomX: boolean;
@@ -17,7 +18,7 @@ export interface ImportChoices {
 /** `definition` is the state of the point after the import. */
 export type PlannedRow = { row: PointRow; definition: PointDefinition } & (
   | { action: 'add' }
-  /** 'conflict': the row's unit or nominal does not fit the limits that the point keeps. */
+  /** 'conflict': the row's unit, nominal or bound does not fit the limits that the point keeps. */
   | { action: 'update' | 'skip' | 'unchanged' | 'conflict'; existing: TestPoint }
 );
 
@@ -54,7 +55,7 @@ export function planRows(
       signalName: row.signalName || base.signalName,
       instruction: row.instruction || base.instruction,
       side: row.side === null || row.side === 'both' ? base.side : row.side,
-      ...(row.xMm !== null && { x: position?.x ?? null, y: position?.y ?? null }),
+      ...position,
     };
   }
 
@@ -77,15 +78,46 @@ export function isWritten({ action }: PlannedRow): boolean {
   return action === 'add' || action === 'update';
 }
 
-/** Returns null when the kept limits would mean something else under the row's unit or nominal. */
-function mergeLimits(existing: Limits, { limits, isRecordOnly }: PointRow): Limits | null {
-  if (!limits) return existing;
-  const unit = limits.unit || existing.unit;
+/** Keeps what `row` lacks. Returns null when its values contradict the kept ones. */
+function mergeLimits(existing: Limits, row: PointRow): Limits | null {
+  if (!row.limits) return existing;
+  const limits = { ...row.limits, unit: row.limits.unit || existing.unit };
   const hasNothingToKeep = existing.tolType === 'none' && existing.nominal === null;
-  if (limits.tolType !== 'none' || isRecordOnly || hasNothingToKeep) return { ...limits, unit };
-  // The point keeps its limits, and therefore the unit in which they are stored.
-  const nominal = convertValue(limits.nominal ?? 0, unit, existing.unit);
-  if (nominal === null) return null;
-  const merged = limits.nominal === null ? existing : { ...existing, nominal };
-  return findLimitsError(merged) ? null : merged;
+  if (row.isTypeStated || hasNothingToKeep) return limits;
+  if (limits.tolType === 'none') return replaceNominal(existing, limits);
+  if (limits.tolType !== 'range') return limits;
+  const range = keepAbsentBound(existing, limits, row.absentBound);
+  if (!range || !isConsistent(range)) return null;
+  if (range.nominal !== null || existing.nominal === null) return range;
+  // The nominal of a range decides no result, so one that the new bounds exclude is dropped.
+  const withNominal = {
+    ...range,
+    nominal: convertValue(existing.nominal, existing.unit, range.unit),
+  };
+  return isConsistent(withNominal) ? withNominal : range;
+}
+
+/** The point keeps its limits, and therefore the unit in which they are stored. */
+function replaceNominal(existing: Limits, { nominal, unit }: Limits): Limits | null {
+  const converted = convertValue(nominal ?? 0, unit, existing.unit);
+  if (converted === null) return null;
+  if (nominal === null) return existing;
+  const merged = { ...existing, nominal: converted };
+  return isConsistent(merged) ? merged : null;
+}
+
+function keepAbsentBound(
+  existing: Limits,
+  range: Limits,
+  bound: PointRow['absentBound'],
+): Limits | null {
+  const field = bound === 'min' ? 'minValue' : 'maxValue';
+  const keptValue = bound && getBounds(existing)[bound];
+  if (!keptValue || range[field] !== null) return range;
+  const converted = convertValue(keptValue.toNumber(), existing.unit, range.unit);
+  return converted === null ? null : { ...range, [field]: converted };
+}
+
+function isConsistent(limits: Limits): boolean {
+  return findLimitsError(limits) === null && !isNominalOutsideBounds(limits);
 }

@@ -38,6 +38,8 @@ export interface PointTable {
   /** The lines above the header, which may state the length unit. */
   titleLines: string[];
   rows: TableRow[];
+  /** The row at which another header, or another row of units, starts a second table. */
+  secondTableRowNumber?: number;
 }
 
 /** How cells are interpreted. They are detected from the file, and the user may change them. */
@@ -65,8 +67,10 @@ export interface PointRow {
   side: Side | 'both' | null;
   /** Null when the file has no column for a unit or a limit. */
   limits: Limits | null;
-  /** A tolerance type cell says "none", as opposed to limits that are merely absent. */
-  isRecordOnly: boolean;
+  /** The row has a tolerance type, so `limits` is complete: a null value is intended. */
+  isTypeStated: boolean;
+  /** The bound without a column, in a file that has a column for the other one. */
+  absentBound: 'min' | 'max' | null;
 }
 
 export interface RefusedRow extends Pick<PointRow, 'rowNumber' | 'refDes' | 'signalName'> {

@@ -1,9 +1,21 @@
 import { findLimitsError, getBounds } from '../../domain/limits';
 import type { DecimalSeparator } from '../../domain/quantity';
 import type { Limits, ToleranceType } from '../../domain/types';
-import { convertValue } from '../../domain/units';
-import { getLimitColumnUnit, getSuffix, recognizeUnit, splitLimitCell } from './limit-terms';
-import { assertUnambiguous, cleanNumericCell, parseNumber } from './numbers';
+import { SESSION_CSV_HEADER } from '../export/session-csv-header';
+import { getSuffix, removeSuffix, splitLimitCell } from './limit-terms';
+import {
+  convertLimit,
+  getLimitColumnUnit,
+  normalizeUnit,
+  recognizeUnit,
+  resolveSuffix,
+} from './limit-units';
+import {
+  assertUnambiguous,
+  cleanNumericCell,
+  detectDecimalSeparator,
+  parseNumber,
+} from './numbers';
 import { getCell, LIMIT_FIELDS, quoteCell, RowError } from './point-table';
 import type {
   ColumnIndexes,
@@ -19,6 +31,10 @@ export interface LimitFormat extends Pick<ReadOptions, 'columns' | 'bareToleranc
   decimalSeparator: DecimalSeparator | null;
   /** The unit in the name of each limit column, or ''. */
   columnUnits: Record<LimitField, string>;
+  /** The tolerance column has a name such as "Limit" or "Range", which does not imply "±". */
+  isToleranceSignRequired: boolean;
+  /** The app wrote the file, so its cells are exact and need no plausibility checks. */
+  isSessionExport: boolean;
 }
 
 interface Term {
@@ -42,18 +58,25 @@ function hasLimitColumns({ unit, nominal, tolerance, min, max }: ColumnIndexes):
   return [unit, nominal, tolerance, min, max].some((index) => index !== undefined);
 }
 
-export function getLimitColumnUnits(
-  { columnNames }: PointTable,
-  columns: ColumnIndexes,
-): LimitFormat['columnUnits'] {
-  function getUnit(field: LimitField): string {
-    return getLimitColumnUnit(columnNames[columns[field] ?? -1] ?? '');
+export function detectLimitFormat(table: PointTable, options: ReadOptions): LimitFormat {
+  const { columns, bareToleranceType } = options;
+  function getName(field: LimitField): string {
+    return table.columnNames[columns[field] ?? -1] ?? '';
   }
   return {
-    nominal: getUnit('nominal'),
-    tolerance: getUnit('tolerance'),
-    min: getUnit('min'),
-    max: getUnit('max'),
+    columns,
+    bareToleranceType,
+    decimalSeparator: detectDecimalSeparator(table, columns),
+    columnUnits: {
+      nominal: getLimitColumnUnit(getName('nominal')),
+      tolerance: getLimitColumnUnit(getName('tolerance')),
+      min: getLimitColumnUnit(getName('min')),
+      max: getLimitColumnUnit(getName('max')),
+    },
+    isToleranceSignRequired: /^(?!.*(tol|±|\+\/?-)).*(limit|range|spec)/i.test(
+      getName('tolerance'),
+    ),
+    isSessionExport: SESSION_CSV_HEADER.every((name) => table.columnNames.includes(name)),
   };
 }
 
@@ -61,11 +84,13 @@ export function getLimitColumnUnits(
 export function readLimits(
   row: TableRow,
   format: LimitFormat,
-): Pick<PointRow, 'limits' | 'isRecordOnly'> {
-  if (!hasLimitColumns(format.columns)) return { limits: null, isRecordOnly: false };
+): Pick<PointRow, 'limits' | 'isTypeStated' | 'absentBound'> {
+  const { columns, isSessionExport } = format;
+  if (!hasLimitColumns(columns)) return { limits: null, isTypeStated: false, absentBound: null };
   const terms = collectTerms(row, format);
-  const statedType = parseToleranceType(getCell(row, format.columns.toleranceType));
-  const unit = getCell(row, format.columns.unit) || inferUnit(terms);
+  const statedType = parseToleranceType(getCell(row, columns.toleranceType));
+  const unitCell = getCell(row, columns.unit);
+  const unit = isSessionExport ? unitCell : normalizeUnit(unitCell || inferUnit(terms));
 
   function parseTerm(name: LimitField): number | null {
     const term = terms[name];
@@ -79,15 +104,29 @@ export function readLimits(
     ? { ...range, ...parseTolerance(terms.tolerance, statedType, unit, format) }
     : range;
   assertValid(limits, range, statedType);
-  return { limits, isRecordOnly: statedType === 'none' };
+  // "-0.1..0.1" beside a nominal of 3.3 is a deviation, not a pair of limits.
+  if (!isSessionExport && isNominalOutsideBounds(limits)) {
+    throw new RowError('the nominal is outside min and max. Write the limits as absolute values.');
+  }
+  return { limits, isTypeStated: statedType !== null, absentBound: getAbsentBound(columns) };
+}
+
+export function isNominalOutsideBounds(limits: Limits): boolean {
+  const { nominal } = limits;
+  const { min, max } = getBounds(limits);
+  return nominal !== null && (min?.gt(nominal) === true || max?.lt(nominal) === true);
+}
+
+function getAbsentBound({ tolerance, min, max }: ColumnIndexes): PointRow['absentBound'] {
+  if (tolerance !== undefined || (min === undefined) === (max === undefined)) return null;
+  return min === undefined ? 'min' : 'max';
 }
 
 function collectTerms(row: TableRow, { columns, columnUnits }: LimitFormat): Terms {
   const terms: Terms = {};
   for (const field of LIMIT_FIELDS) {
     const cell = cleanNumericCell(field, getCell(row, columns[field]));
-    const texts =
-      field === 'min' || field === 'max' ? { [field]: cell } : splitLimitCell(cell, field);
+    const texts = splitLimitCell(cell, field);
     for (const name of LIMIT_FIELDS) {
       const text = texts[name];
       if (!text) continue;
@@ -107,12 +146,22 @@ function parseToleranceType(cell: string): ToleranceType | null {
   throw new RowError(`tolerance type ${quoteCell(cell)} is not abs, pct, range or none.`);
 }
 
-/** Uses the unit of the first value, provided that no value is left without one. */
+/** Uses the first unit that a value states, unless a bare value could be in another one. */
 function inferUnit({ nominal, min, max }: Terms): string {
+  // A bare zero is the same in every unit.
   const units = [nominal, min, max].flatMap((term) =>
-    term ? term.columnUnit || recognizeUnit(getSuffix(term.text)) : [],
+    term && (term.text !== '0' || term.columnUnit) ? getTermUnit(term) : [],
   );
-  return units.includes('') ? '' : (units[0] ?? '');
+  const [firstUnit = ''] = units;
+  if (!units.includes('')) return firstUnit;
+  // Bare bounds in another unit do not enclose the nominal, which `readLimits` refuses.
+  const isVerifiable = nominal && (nominal.columnUnit || (min && max));
+  return isVerifiable && units.every((unit) => unit === '' || unit === firstUnit) ? firstUnit : '';
+}
+
+function getTermUnit({ text, columnUnit }: Term): string {
+  const suffix = getSuffix(text);
+  return columnUnit || (recognizeUnit(suffix) && suffix);
 }
 
 function parseValue(
@@ -122,11 +171,16 @@ function parseValue(
   decimalSeparator: DecimalSeparator | null,
 ): number {
   assertUnambiguous(label, text, decimalSeparator);
-  if (unit === '' && /^[a-zµμΩ°]{1,4}$/i.test(getSuffix(text))) {
+  const suffix = getSuffix(text);
+  const defaultUnit = normalizeUnit(columnUnit) || unit;
+  const suffixUnit = resolveSuffix(suffix, defaultUnit);
+  if (unit === '' && (recognizeUnit(suffix) || /^[a-zµμ]{1,4}$/i.test(suffix))) {
     throw new RowError(`${label} ${quoteCell(text)} needs the point’s unit. Add a Unit column.`);
   }
-  const sourceUnit = columnUnit || unit;
-  const value = convertValue(parseNumber(label, text, sourceUnit), sourceUnit, unit);
+  const isConvertible = suffix !== '' && convertLimit(1, suffixUnit, unit) !== null;
+  const sourceUnit = isConvertible ? suffixUnit : defaultUnit;
+  const number = parseNumber(label, isConvertible ? removeSuffix(text) : text, sourceUnit);
+  const value = convertLimit(number, sourceUnit, unit);
   if (value !== null) return value;
   throw new RowError(`the ${label} column is in ${columnUnit}, which is not the point’s unit.`);
 }
@@ -135,11 +189,18 @@ function parseTolerance(
   term: Term,
   statedType: ToleranceType | null,
   unit: string,
-  { bareToleranceType, decimalSeparator }: LimitFormat,
+  { bareToleranceType, decimalSeparator, isToleranceSignRequired }: LimitFormat,
 ): Omit<Limits, 'unit' | 'nominal'> {
   const text = term.text.replace('±', '').trim();
   const writtenUnit = getSuffix(text) || term.columnUnit;
   const isPercent = writtenUnit === '%' || (writtenUnit === '' && statedType === 'pct');
+  const isSigned = term.text.includes('±');
+  const mayBeBound = isToleranceSignRequired && statedType === null && (!isPercent || unit === '%');
+  if (!isSigned && (mayBeBound || text.startsWith('+')) && /^\+?[.,]?\d/.test(text)) {
+    throw new RowError(
+      `${quoteCell(text)} could be a tolerance or one limit. Write ± before a tolerance, or < or > before a limit.`,
+    );
+  }
   const bareValue = { text, columnUnit: '' };
   const tolValue = isPercent
     ? parseValue('tolerance', bareValue, '%', decimalSeparator)
@@ -151,7 +212,7 @@ function parseTolerance(
       );
 
   // On a point measured in percent, "5%" may be relative or absolute, just like a bare "5".
-  const isBare = writtenUnit === '' ? !term.text.includes('±') : isPercent && unit === '%';
+  const isBare = writtenUnit === '' ? !isSigned : isPercent && unit === '%';
   const writtenType = isPercent ? 'pct' : 'abs';
   const tolType = isBare ? (statedType ?? bareToleranceType) : writtenType;
   if (tolType === 'abs' || tolType === 'pct') {
@@ -170,12 +231,8 @@ function assertValid(limits: Limits, range: Limits, statedType: ToleranceType | 
     throw new RowError(`the limits are not of the tolerance type “${statedType}”.`);
   }
   const { min, max } = getBounds(limits);
-  const { nominal, minValue, maxValue } = range;
+  const { minValue, maxValue } = range;
   if ((minValue !== null && !min?.eq(minValue)) || (maxValue !== null && !max?.eq(maxValue))) {
     throw new RowError('min and max differ from the tolerance. Turn one off under Columns.');
-  }
-  // "-0.1..0.1" beside a nominal of 3.3 is a deviation, not a pair of limits.
-  if (statedType === null && nominal !== null && (min?.gt(nominal) || max?.lt(nominal))) {
-    throw new RowError('the nominal is outside min and max. Write the limits as absolute values.');
   }
 }

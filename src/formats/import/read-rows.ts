@@ -1,10 +1,9 @@
 import type { Side } from '../../domain/types';
-import { matchColumns } from './columns';
+import { isDesignatorLike, matchColumns } from './columns';
 import { detectLengthUnit, parseLength } from './lengths';
-import { detectDecimalSeparator } from './numbers';
 import { getCell, quoteCell, RowError } from './point-table';
 import type { PointRow, PointTable, ReadOptions, RefusedRow, TableRow } from './point-table';
-import { getLimitColumnUnits, readLimits } from './read-limits';
+import { detectLimitFormat, readLimits } from './read-limits';
 import type { LimitFormat } from './read-limits';
 
 export interface ReadRowsResult {
@@ -16,7 +15,7 @@ type RowFormat = ReadOptions & LimitFormat;
 
 /** Layer names are user-defined in Altium and older KiCad: "TopLayer", "L4_Bottom", "F.Cu". */
 const SIDE_PATTERNS: [PointRow['side'], RegExp][] = [
-  ['both', /^both/i],
+  ['both', /^(both|multi|thr(ough|u))|top.*bot/i],
   ['bottom', /bot|back|^b(\.cu)?$|^solder|底/i],
   ['top', /top|front|^[tf](\.cu)?$|^l?1$|^component|顶/i],
 ];
@@ -45,11 +44,9 @@ function getFileSide(fileName: string): Side | null {
 export function readRows(table: PointTable, options: ReadOptions): ReadRowsResult {
   const { columns } = options;
   if (columns.refDes === undefined) return { rows: [], refusedRows: [] };
-  const format: RowFormat = {
-    ...options,
-    decimalSeparator: detectDecimalSeparator(table, columns),
-    columnUnits: getLimitColumnUnits(table, columns),
-  };
+  const format: RowFormat = { ...options, ...detectLimitFormat(table, options) };
+  const mayHaveCaptions =
+    table.format === 'table' && !format.isSessionExport && table.rows.some(hasSeveralValues);
   const result: ReadRowsResult = { rows: [], refusedRows: [] };
   for (const row of table.rows) {
     const identity = {
@@ -58,7 +55,12 @@ export function readRows(table: PointTable, options: ReadOptions): ReadRowsResul
       signalName: getCell(row, columns.signalName),
     };
     try {
-      assertPartRow(row, identity.refDes, table.format);
+      assertPartRow(row, identity.refDes, table);
+      if (mayHaveCaptions && isCaption(row, identity.refDes)) {
+        throw new RowError(
+          'a heading or footer is not a point. If it is one, add its signal or unit.',
+        );
+      }
       result.rows.push({
         ...identity,
         pin: getCell(row, columns.pin),
@@ -75,13 +77,32 @@ export function readRows(table: PointTable, options: ReadOptions): ReadRowsResul
   return result;
 }
 
-function assertPartRow(row: TableRow, refDes: string, format: PointTable['format']): void {
+function assertPartRow(
+  row: TableRow,
+  refDes: string,
+  { format, secondTableRowNumber }: PointTable,
+): void {
+  if (secondTableRowNumber !== undefined && row.rowNumber >= secondTableRowNumber) {
+    throw new RowError(
+      `a second table starts in row ${secondTableRowNumber}. Import it from its own file.`,
+    );
+  }
   if (row.isMalformed) {
     throw new RowError('its values don’t line up with the columns. Check separators and quotes.');
   }
   // A netlist also lists free pads and holes, which have no designator.
   if (refDes === '' && format !== 'netlist') throw new RowError('there is no designator.');
   if (/^(sub|grand )?totals?:?$/i.test(refDes)) throw new RowError('a total is not a point.');
+}
+
+/** Matches "Power rails" alone in its row, and "Tested by:". "J1.3" and "V_BAT" are points. */
+function isCaption(row: TableRow, refDes: string): boolean {
+  if (isDesignatorLike(refDes) || /^\S*[\d_]\S*$/.test(refDes)) return false;
+  return refDes.endsWith(':') || !hasSeveralValues(row);
+}
+
+function hasSeveralValues({ cells }: TableRow): boolean {
+  return cells.filter(Boolean).length > 1;
 }
 
 function parseSide(cell: string): PointRow['side'] {

@@ -1,8 +1,7 @@
 import { normalizeText } from '../../domain/text';
-import { parseUnit } from '../../domain/units';
-import { hasRotationColumn, isDesignatorLike, matchColumnNames } from './columns';
+import { hasRotationColumn, isDesignatorLike, isHeaderLike, matchColumnNames } from './columns';
 import { resolveRecord, splitRecords } from './delimited-rows';
-import { parseLengthUnit } from './lengths';
+import { markSecondTable, mergeUnitRow } from './header-rows';
 import { splitPaddedHeader, splitPaddedRow, splitTokens } from './padded-rows';
 import type { PointTable, TableRow } from './point-table';
 
@@ -50,13 +49,14 @@ export function readTable(text: string): PointTable | null {
       isMalformed,
     }))
     .filter((row) => isDataRow(row, layout));
-  return mergeUnitRow({
+  const table: PointTable = {
     format: hasRotationColumn(layout.columnNames) ? 'placement' : 'table',
     delimiter: layout.delimiter,
     columnNames: layout.columnNames,
     titleLines,
     rows: dataRows,
-  });
+  };
+  return markSecondTable(mergeUnitRow(table));
 }
 
 function splitSample(text: string, delimiter: string | null): Sample {
@@ -75,27 +75,43 @@ function splitSample(text: string, delimiter: string | null): Sample {
   };
 }
 
-/** Returns the record, under any delimiter, in which the most column names are recognized. */
+/** Finds the delimiter under which a record has the most recognized column names. */
 function findNamedHeader(samples: Sample[], minMatchCount: number): TableLayout | null {
-  let bestLayout: TableLayout | null = null;
-  let bestScore = 0;
-  for (const { delimiter, records } of samples) {
-    for (const [index, columnNames] of records.entries()) {
-      const score = scoreHeader(columnNames, delimiter);
-      if (score <= bestScore) continue;
-      bestScore = score;
-      bestLayout = { delimiter, columnNames, dataIndex: index + 1, hasHeader: true };
+  let best: (Sample & { index: number; score: number }) | undefined;
+  for (const sample of samples) {
+    for (const [index, cells] of sample.records.entries()) {
+      const score = scoreHeader(cells, sample.delimiter);
+      if (score > (best?.score ?? minMatchCount - 1)) best = { ...sample, index, score };
     }
   }
-  return bestScore >= minMatchCount ? bestLayout : null;
+  if (!best) return null;
+  const { delimiter, records, index: bestIndex } = best;
+  // The best record may head a second table. The rows of the first are not title lines.
+  const headerIndex = records.findIndex(
+    (cells, index) =>
+      index === bestIndex ||
+      (isHeaderLike(cells) &&
+        records
+          .slice(index + 1, bestIndex)
+          .some((row) => isDesignatorLike(row[matchColumnNames(cells).refDes ?? 0] ?? ''))),
+  );
+  return {
+    delimiter,
+    columnNames: records[headerIndex] ?? [],
+    dataIndex: headerIndex + 1,
+    hasHeader: true,
+  };
 }
 
 function scoreHeader(names: string[], delimiter: string | null): number {
   if (names.length < 2) return 0;
   const matchCount = Object.keys(matchColumnNames(names)).length;
+  if (hasRotationColumn(names)) return matchCount;
+  // Two known words may be data: "RESET,Voltage,Low".
+  if (matchCount === 2 && !isHeaderLike(names)) return 1;
   // Splitting at spaces also turns a sentence into names, most of them unknown.
   const isSentence = delimiter === null && matchCount < names.length / 2;
-  return isSentence && !hasRotationColumn(names) ? 0 : matchCount;
+  return isSentence ? 0 : matchCount;
 }
 
 /** Eagle and Fusion write no header. Their fourth value is an angle, usually a multiple of 45°. */
@@ -109,10 +125,15 @@ function findEagleLayout(samples: Sample[]): TableLayout | null {
     ).length;
     const [firstRecord] = partRecords;
     const contentCount = records.filter(hasContent).length;
-    if (firstRecord && partRecords.length > contentCount / 2 && angleCount > 0) {
-      const dataIndex = records.indexOf(firstRecord);
-      return { delimiter, columnNames: EAGLE_COLUMN_NAMES, dataIndex, hasHeader: false };
-    }
+    if (!firstRecord || partRecords.length <= contentCount / 2) continue;
+    const dataIndex = records.indexOf(firstRecord);
+    const hasHeader = records
+      .slice(0, dataIndex)
+      .some((cells) => hasContent(cells) && cells.filter(Boolean).length === firstRecord.length);
+    // A sheet of limits also has three numbers in a row, but is rarely separated by spaces.
+    const isEagle =
+      delimiter === null ? angleCount > 0 : !hasHeader && angleCount > partRecords.length / 2;
+    if (isEagle) return { delimiter, columnNames: EAGLE_COLUMN_NAMES, dataIndex, hasHeader: false };
   }
   return null;
 }
@@ -195,7 +216,7 @@ function isDataRow({ cells, isMalformed }: TableRow, layout: TableLayout): boole
   // Joined top and bottom files repeat their header.
   if (
     cells.length >= columnNames.length &&
-    columnNames.every((name, index) => name === cells[index])
+    columnNames.every((name, index) => name.toLowerCase() === cells[index]?.toLowerCase())
   ) {
     return false;
   }
@@ -203,19 +224,4 @@ function isDataRow({ cells, isMalformed }: TableRow, layout: TableLayout): boole
   const isComplete = delimiter !== null && !isMalformed && cells.length >= columnNames.length;
   const hasSeveralValues = cells.filter((cell) => !FILLER_PATTERN.test(cell)).length > 1;
   return (isComplete && hasSeveralValues) || hasContent(cells);
-}
-
-/** Moves a row of units under the header into the column names. */
-function mergeUnitRow(table: PointTable): PointTable {
-  const units = table.rows[0]?.cells.map((cell) => cell.replace(/^[([]|[)\]]$/g, '')) ?? [];
-  const isUnitRow =
-    !units[matchColumnNames(table.columnNames).refDes ?? 0]?.replace('-', '') &&
-    units.some((unit) => unit === '%' || parseUnit(unit) !== null || parseLengthUnit(unit)) &&
-    !units.some((unit) => /\d/.test(unit));
-  if (!isUnitRow) return table;
-  const columnNames = table.columnNames.map((name, index) => {
-    const unit = units[index] ?? '';
-    return FILLER_PATTERN.test(unit) ? name : `${name} (${unit})`;
-  });
-  return { ...table, columnNames, rows: table.rows.slice(1) };
 }

@@ -1,0 +1,2 @@
+export const SESSION_CSV_HEADER =
+  'refDes,signal,unit,nominal,tolType,tolValue,value,result,note'.split(',');
