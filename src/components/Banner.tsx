@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
+import { useLayout } from '../theme/use-layout';
 import { useColors } from '../theme/use-theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -33,9 +34,16 @@ export function Banner({
 }: BannerProps): ReactElement {
   const colors = useColors();
   const { fill, content, icon: toneIcon } = TONES[tone];
+  const toneStyle = { backgroundColor: colors[fill], borderColor: colors[content] };
+  const isStacked = useLayout().hasLargeText && message !== undefined;
   return (
-    <View style={[styles.banner, { backgroundColor: colors[fill], borderColor: colors[content] }]}>
-      <View accessible role="alert" aria-live="polite" style={styles.notice}>
+    <View style={[styles.banner, isStacked && styles.stacked, toneStyle]}>
+      <View
+        accessible
+        role="alert"
+        aria-live="polite"
+        style={[styles.notice, !isStacked && styles.fill]}
+      >
         <Icon icon={icon ?? toneIcon} color={content} size={20} />
         <View style={styles.texts}>
           <Text font="semiBold" color={content}>
@@ -53,10 +61,12 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    columnGap: 8,
     paddingHorizontal: 16,
     borderBottomWidth: 1,
   },
-  notice: { flex: 1, flexDirection: 'row', gap: 12, paddingVertical: 12 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  fill: { flex: 1 },
+  notice: { flexDirection: 'row', gap: 12, paddingVertical: 12 },
   texts: { flex: 1, gap: 2 },
 });

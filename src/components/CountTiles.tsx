@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../theme/colors';
+import { useLayout } from '../theme/use-layout';
 import { createThemedStyles } from '../theme/use-theme';
 import { StatusIcon } from './StatusIcon';
 import type { StatusMark } from './StatusIcon';
@@ -16,6 +17,10 @@ interface CountTile {
 
 export function CountTiles({ tiles }: { tiles: CountTile[] }): ReactElement {
   const styles = useStyles();
+  const { isNarrow, hasLargeText } = useLayout();
+  const columnCount = hasLargeText || (isNarrow && tiles.length > 3) ? 2 : tiles.length;
+  // Four tiles in a row are sized by their labels, because the longest needs over a quarter.
+  const flexBasis = columnCount > 3 ? 'auto' : (`${Math.floor(100 / columnCount)}%` as const);
   return (
     <View style={styles.tiles}>
       {tiles.map(({ label, count, mark, color }, index) => (
@@ -23,7 +28,7 @@ export function CountTiles({ tiles }: { tiles: CountTile[] }): ReactElement {
           key={label}
           accessible
           aria-label={`${label}: ${count}`}
-          style={[styles.tile, index > 0 && styles.separatedTile]}
+          style={[styles.tile, { flexBasis }, index % columnCount > 0 && styles.separatedTile]}
         >
           <Text variant="count" color={count === 0 ? 'textTertiary' : color}>
             {count}
@@ -43,11 +48,12 @@ export function CountTiles({ tiles }: { tiles: CountTile[] }): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   tiles: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  tile: { flex: 1, gap: 2, paddingVertical: 12 },
+  tile: { flexGrow: 1, gap: 2, paddingVertical: 12 },
   separatedTile: { paddingLeft: 12, borderLeftWidth: 1, borderColor: colors.divider },
   caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 5 },
 }));

@@ -1,16 +1,19 @@
+import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../theme/use-layout';
 import { createThemedStyles } from '../theme/use-theme';
+import { ButtonStack } from './ButtonStack';
 import { Text } from './Text';
 import { useHardwareBack } from './use-hardware-back';
 
 interface DialogProps {
   title: string;
   message?: string;
-  /** Stacked `Button`s. They stay visible while the content scrolls. */
+  /** `Button`s, the main one first. They stay visible while the content scrolls. */
   buttons: ReactNode;
   onDismiss: () => void;
   children?: ReactNode;
@@ -30,7 +33,12 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const { isLow } = useLayout();
   const insets = useSafeAreaInsets();
+  const [visibleHeight, setVisibleHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The divider shows that the content continues under the buttons.
+  const isScrollable = contentHeight > Math.ceil(visibleHeight);
   useHardwareBack(onDismiss);
   return (
     <Animated.View
@@ -42,16 +50,31 @@ export function Dialog({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.area}>
         <View
-          style={[styles.dialog, { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }]}
+          style={[
+            styles.dialog,
+            isLow && styles.wideDialog,
+            { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 },
+          ]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            onLayout={(event) => {
+              setVisibleHeight(event.nativeEvent.layout.height);
+            }}
+            onContentSizeChange={(_width, height) => {
+              setContentHeight(height);
+            }}
+          >
             <Text role="heading" aria-live="polite" variant="title">
               {title}
             </Text>
             {message !== undefined && <Text color="textSecondary">{message}</Text>}
             {children}
           </ScrollView>
-          <View style={styles.buttons}>{buttons}</View>
+          <View style={[styles.buttons, isScrollable && styles.dividedButtons]}>
+            <ButtonStack>{buttons}</ButtonStack>
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Animated.View>
@@ -75,8 +98,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.track,
     backgroundColor: colors.dialog,
   },
-  content: { gap: 8, padding: 20 },
-  buttons: { gap: 8, paddingHorizontal: 20, paddingBottom: 20 },
+  wideDialog: { maxWidth: 580 },
+  content: { gap: 8, padding: 20, paddingBottom: 8 },
+  buttons: { padding: 20, paddingTop: 11, borderTopWidth: 1, borderColor: 'transparent' },
+  dividedButtons: { borderColor: colors.track },
   section: {
     marginTop: 8,
     paddingVertical: 8,

@@ -123,6 +123,9 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    // Covers the box's border, so that the whole box is the touch target.
+    minHeight: MIN_TARGET_SIZE,
+    marginVertical: -2,
     alignSelf: 'stretch',
     paddingHorizontal: 0,
     paddingVertical: 8,

@@ -13,8 +13,8 @@ export function FilterTabs<Value extends string>({
   onChange,
 }: Omit<SegmentedControlProps<Value>, 'width' | 'style'>): ReactElement {
   const styles = useStyles();
-  const { size, gutter } = useLayout();
-  const isCompact = size === 'compact';
+  const { size, gutter, isLow } = useLayout();
+  const isCompact = size === 'compact' || isLow;
   return (
     <View style={styles.bar}>
       <ScrollView
@@ -23,7 +23,7 @@ export function FilterTabs<Value extends string>({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={[
           isCompact ? styles.compactTabs : styles.wideTabs,
-          { paddingHorizontal: gutter },
+          { paddingHorizontal: isLow ? 16 : gutter },
         ]}
       >
         {segments.map((segment) => {
@@ -59,7 +59,7 @@ export function FilterTabs<Value extends string>({
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
-  compactTabs: { flexGrow: 1, justifyContent: 'space-between', gap: 12 },
+  compactTabs: { flexGrow: 1, justifyContent: 'space-between', gap: 8 },
   wideTabs: { gap: 32 },
   tab: {
     minHeight: 48,

@@ -6,6 +6,7 @@ import { PANEL_WIDTH, useLayout } from '../theme/use-layout';
 import { createThemedStyles } from '../theme/use-theme';
 import { ScreenHeader } from './ScreenHeader';
 import type { ScreenHeaderProps } from './ScreenHeader';
+import { PinnedTextScale } from './Text';
 
 export interface ScreenProps extends ScreenHeaderProps {
   /**
@@ -22,7 +23,8 @@ export interface ScreenProps extends ScreenHeaderProps {
 export function Screen({ frame = 'full', footer, children, ...header }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCard = useLayout().size !== 'compact' && frame !== 'full';
+  const { size, isLow } = useLayout();
+  const isCard = size !== 'compact' && !isLow && frame !== 'full';
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -43,9 +45,13 @@ export function Screen({ frame = 'full', footer, children, ...header }: ScreenPr
         ]}
       >
         <View style={[styles.fill, isCard && styles.card]}>
-          <ScreenHeader {...header} />
+          <PinnedTextScale>
+            <ScreenHeader {...header} />
+          </PinnedTextScale>
           <View style={styles.fill}>{children}</View>
-          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          {Boolean(footer) && (
+            <View style={[styles.footer, isLow && styles.lowFooter]}>{footer}</View>
+          )}
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -68,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  lowFooter: { paddingVertical: 6 },
   footer: {
     gap: 8,
     paddingHorizontal: 16,

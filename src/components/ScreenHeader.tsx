@@ -18,46 +18,34 @@ export interface ScreenHeaderProps {
   backTitle?: string;
   /** Replaces the chevron with a text button, such as "Cancel". */
   dismissLabel?: string;
+  /** Takes the place of the back button on the first screen. */
+  leadingAction?: ReactNode;
   actions?: ReactNode;
 }
 
-/** The header has a fixed row, so its text grows less than body text, as system bars do. */
-export const MAX_HEADER_FONT_SCALE = 1.3;
-
 export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
-  const { title, subtitle, actions } = props;
+  const { title, subtitle, leadingAction, actions } = props;
   const styles = useStyles();
-  const isCompact = useLayout().size === 'compact';
+  const { size, isLow } = useLayout();
+  const isCompact = size === 'compact';
   const [backWidth, setBackWidth] = useState(0);
   const [actionsWidth, setActionsWidth] = useState(0);
   return (
-    <View style={[styles.header, !isCompact && styles.wideHeader]}>
+    <View style={[styles.header, !isCompact && !isLow && styles.wideHeader]}>
       <View
         onLayout={(event) => {
           setBackWidth(event.nativeEvent.layout.width);
         }}
       >
-        <BackControl {...props} />
+        {leadingAction ?? <BackControl {...props} />}
       </View>
       <View style={[styles.spacer, { flexBasis: Math.max(0, actionsWidth - backWidth) }]} />
       <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          style={styles.centered}
-        >
+        <Text role="heading" variant="heading" numberOfLines={1} style={styles.centered}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text
-            variant="caption"
-            color="textTertiary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            style={styles.centered}
-          >
+          <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.centered}>
             {subtitle}
           </Text>
         )}

@@ -6,7 +6,7 @@ import { createThemedStyles, useColors } from '../theme/use-theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { SearchIcon, XIcon } from './icons';
-import { MAX_FONT_SCALE } from './Text';
+import { MAX_PINNED_FONT_SCALE } from './Text';
 
 interface SearchFieldProps {
   value: string;
@@ -42,7 +42,7 @@ export function SearchField({
         autoCorrect={false}
         disableFullscreenUI
         returnKeyType="search"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (

@@ -37,6 +37,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
+    paddingVertical: 4,
     borderBottomWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.background,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { MIN_TARGET_SIZE } from '../theme/use-layout';
+import { MIN_TARGET_SIZE, useLayout } from '../theme/use-layout';
 import { createThemedStyles } from '../theme/use-theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,6 +33,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   return (
     <View role="tablist" style={[styles.control, style]}>
       {segments.map((segment) => {
@@ -48,7 +49,13 @@ export function SegmentedControl<Value extends string>({
             }}
             style={[styles.target, width === 'fill' && styles.growing]}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                isNarrow && styles.narrowSegment,
+                isSelected && styles.selected,
+              ]}
+            >
               <Text
                 variant="detail"
                 font={isSelected ? 'semiBold' : 'medium'}
@@ -87,6 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  narrowSegment: { columnGap: 4, paddingHorizontal: 3 },
   selected: { borderColor: colors.track, backgroundColor: colors.surfaceElevated },
   label: { textAlign: 'center' },
 }));

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { createContext, use } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
@@ -14,6 +15,20 @@ interface TextProps extends NativeTextProps {
 }
 
 export const MAX_FONT_SCALE = 2;
+export const MAX_PINNED_FONT_SCALE = 1.3;
+/** Type that is already large grows less, as the system's own does. */
+const MAX_VARIANT_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  count: 1.5,
+  title: 1.7,
+};
+
+const IsPinnedContext = createContext(false);
+
+/** Limits text growth in a bar that does not scroll, so that the content keeps its room. */
+export function PinnedTextScale({ children }: { children: ReactNode }): ReactElement {
+  return <IsPinnedContext value>{children}</IsPinnedContext>;
+}
 
 export function Text({
   variant = 'body',
@@ -23,9 +38,12 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
+  const maxFontScale = use(IsPinnedContext)
+    ? MAX_PINNED_FONT_SCALE
+    : (MAX_VARIANT_FONT_SCALES[variant] ?? MAX_FONT_SCALE);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] },

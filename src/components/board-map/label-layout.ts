@@ -50,6 +50,8 @@ const LABEL_GAP = 3;
 const MAX_EDGE_EXCESS = 6;
 const CAPTION_MARGIN = 14;
 const MIN_DOT_RADIUS = 3;
+/** With more failures than this, pinned labels would cover each other and the failed dots. */
+const MAX_PINNED_FAILURE_COUNT = 24;
 /** The mean distance between dots from which labels have room for details. */
 const MIN_DETAILED_SPACING = 105;
 /** On a board thinner than this, labels may leave the outline. */
@@ -209,8 +211,11 @@ export function layoutLabels(frame: MapFrame, scene: CaptionedScene, zoom: numbe
     selectedLabel = placePinnedLabel(state, selected, ringRadius);
     reserveDot(state.labelRects, selected, ringRadius);
   }
+  const failureCount = markers.filter(({ status }) => status === 'fail').length;
+  const placeFailedLabel =
+    failureCount <= MAX_PINNED_FAILURE_COUNT ? placePinnedLabel : placeFreeLabel;
   const failedLabels = markers.map((marker) =>
-    marker.status === 'fail' ? placePinnedLabel(state, marker, dotRadius * marker.haloScale) : null,
+    marker.status === 'fail' ? placeFailedLabel(state, marker, dotRadius * marker.haloScale) : null,
   );
   const labels = markers.map(
     (marker, index) =>

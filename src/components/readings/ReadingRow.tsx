@@ -5,13 +5,14 @@ import type { ComparedPoint } from '../../domain/comparison';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import { formatLimits, formatReadingValue } from '../../domain/reading-format';
+import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { Icon } from '../Icon';
 import { MessageSquareTextIcon } from '../icons';
 import { StatusIcon } from '../StatusIcon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useHasLargeText, wideColumns } from './reading-columns';
+import { wideColumns } from './reading-columns';
 import { describeMeasuredPoint } from './reading-label';
 import { ToleranceGauge } from './ToleranceGauge';
 import { ValueCell } from './ValueCell';
@@ -28,7 +29,7 @@ interface ReadingRowProps {
 }
 
 /** Characters of value and unit. In a compact row, a longer value takes the gauge's width. */
-const MAX_VALUE_LENGTH_BESIDE_GAUGE = 12;
+const MAX_VALUE_LENGTH_BESIDE_GAUGE = 10;
 
 export const ReadingRow = memo(function ReadingRow({
   measured,
@@ -40,10 +41,14 @@ export const ReadingRow = memo(function ReadingRow({
 }: ReadingRowProps): ReactElement {
   const { point, reading, result } = measured;
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
+  const { isNarrow, hasLargeText } = useLayout();
   const isWide = layout === 'wide' && !hasLargeText;
   const note = reading?.note ?? '';
   const valueLength = formatReadingValue(reading, point.unit).length + point.unit.length;
+  const hasCompactGauge =
+    !isNarrow && !hasLargeText && valueLength <= MAX_VALUE_LENGTH_BESIDE_GAUGE;
+  // With large text, a long value takes a line of its own, so that its digits stay together.
+  const isValueStacked = hasLargeText && valueLength > MAX_VALUE_LENGTH_BESIDE_GAUGE;
 
   const name = (
     <View style={isWide ? wideColumns.name : styles.compactName}>
@@ -82,6 +87,7 @@ export const ReadingRow = memo(function ReadingRow({
       baseline={baseline?.baseline ?? null}
       isSelected={isSelected}
       isEditable={isEditable}
+      isStacked={isValueStacked}
     />
   );
 
@@ -114,9 +120,10 @@ export const ReadingRow = memo(function ReadingRow({
             <View style={styles.compactTexts}>
               {name}
               {limits}
+              {isValueStacked && value}
             </View>
-            {!hasLargeText && valueLength <= MAX_VALUE_LENGTH_BESIDE_GAUGE && gauge}
-            {value}
+            {hasCompactGauge && gauge}
+            {!isValueStacked && value}
           </>
         )}
       </Touchable>

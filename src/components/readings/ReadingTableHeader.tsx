@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, TextStyle } from 'react-native';
+import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { Text } from '../Text';
-import { VALUE_CELL_WIDTH, useHasLargeText, wideColumns } from './reading-columns';
+import { VALUE_CELL_WIDTH, wideColumns } from './reading-columns';
 
 /** Column titles for wide `ReadingRow`s. */
 export function ReadingTableHeader(): ReactElement {
   const styles = useStyles();
-  if (useHasLargeText()) return <View style={styles.divider} />;
+  if (useLayout().hasLargeText) return <View style={styles.divider} />;
   return (
     <View aria-hidden style={[wideColumns.row, styles.header, styles.divider]}>
       <View style={wideColumns.status} />

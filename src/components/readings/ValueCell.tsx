@@ -14,10 +14,12 @@ interface ValueCellProps {
   baseline: MeasuredPoint | null;
   isSelected: boolean;
   isEditable: boolean;
+  /** The cell has a line of its own, and may fill it. */
+  isStacked: boolean;
 }
 
 export function ValueCell(props: ValueCellProps): ReactElement {
-  const { measured, baseline, isSelected, isEditable } = props;
+  const { measured, baseline, isSelected, isEditable, isStacked } = props;
   const { point, reading, result } = measured;
   const styles = useStyles();
   const valueText = formatReadingValue(reading, point.unit);
@@ -26,6 +28,7 @@ export function ValueCell(props: ValueCellProps): ReactElement {
     isAwaitingValue && baseline ? formatReadingValue(baseline.reading, baseline.point.unit) : '';
   const cellStyle = [
     styles.cell,
+    isStacked && styles.stacked,
     isAwaitingValue && styles.empty,
     isEditable && isSelected && styles.selected,
   ];
@@ -69,6 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  stacked: { maxWidth: '100%' },
   centered: { justifyContent: 'center' },
   empty: { backgroundColor: colors.background },
   selected: { borderColor: colors.accent, backgroundColor: colors.surface },

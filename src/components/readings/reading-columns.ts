@@ -1,11 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
-
-/** Above this text scale the columns no longer fit, so rows use two lines and drop the gauge. */
-const MAX_COLUMN_FONT_SCALE = 1.3;
-
-export function useHasLargeText(): boolean {
-  return useWindowDimensions().fontScale > MAX_COLUMN_FONT_SCALE;
-}
+import { StyleSheet } from 'react-native';
 
 export const VALUE_CELL_WIDTH = 128;
 

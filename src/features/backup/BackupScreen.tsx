@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ButtonStack } from '../../components/ButtonStack';
 import { Screen } from '../../components/Screen';
 import { readDeviceOverview } from '../../storage/backup-queries';
 import type { DeviceOverview } from '../../storage/backup-queries';
@@ -59,25 +60,27 @@ export function BackupScreen({ navigation }: RouteProps<'Backup'>): ReactElement
     return (
       <>
         {task?.kind === 'restore' && <TaskProgress {...task} />}
-        <Button
-          label={isMerge ? 'Merge backup' : 'Replace all'}
-          variant={isMerge || device.boardCount === 0 ? 'primary' : 'destructive'}
-          isBusy={task?.kind === 'restore'}
-          isDisabled={task !== null}
-          onPress={() => {
-            runRestoreAction('The backup couldn’t be restored', () =>
-              restoreFlow.restoreFile(device),
-            );
-          }}
-        />
-        {task?.kind !== 'restore' && (
+        <ButtonStack>
           <Button
-            label="Cancel"
-            variant="text"
+            label={isMerge ? 'Merge backup' : 'Replace all'}
+            variant={isMerge || device.boardCount === 0 ? 'primary' : 'destructive'}
+            isBusy={task?.kind === 'restore'}
             isDisabled={task !== null}
-            onPress={restoreFlow.cancelRestore}
+            onPress={() => {
+              runRestoreAction('The backup couldn’t be restored', () =>
+                restoreFlow.restoreFile(device),
+              );
+            }}
           />
-        )}
+          {task?.kind !== 'restore' && (
+            <Button
+              label="Cancel"
+              variant="text"
+              isDisabled={task !== null}
+              onPress={restoreFlow.cancelRestore}
+            />
+          )}
+        </ButtonStack>
       </>
     );
   }

@@ -17,6 +17,7 @@ import type { DecimalSeparator } from '../../domain/quantity';
 import type { Board, Outline } from '../../domain/types';
 import type { Database } from '../../storage/database';
 import { readActivePoints, readBoard } from '../../storage/queries';
+import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { useRequirePro } from '../pro/use-pro';
 import { useCommandContext } from '../shell/app-context';
@@ -76,6 +77,7 @@ function BoardForm(props: BoardEditorData & { title: string }): ReactElement {
   const navigation = useAppNavigation();
   const requirePro = useRequirePro();
   const { runAction } = useAction();
+  const { isLow } = useLayout();
   const savedOutline = board ?? DEFAULT_OUTLINE;
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     defaultValues: {
@@ -135,15 +137,17 @@ function BoardForm(props: BoardEditorData & { title: string }): ReactElement {
       actions={<Button variant="text" label="Save" onPress={saveBoard} />}
     >
       <FormScrollView>
-        <View style={styles.preview}>
-          <BoardMap
-            outline={isDrawable ? outline : savedOutline}
-            dots={dots}
-            side="top"
-            hasRulers
-            style={styles.map}
-          />
-        </View>
+        {!isLow && (
+          <View style={styles.preview}>
+            <BoardMap
+              outline={isDrawable ? outline : savedOutline}
+              dots={dots}
+              side="top"
+              hasRulers
+              style={styles.map}
+            />
+          </View>
+        )}
         <View style={styles.fields}>
           <FormField control={control} name="name" label="Name" autoCapitalize="words" />
           <View style={styles.row}>

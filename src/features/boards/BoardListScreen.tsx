@@ -32,7 +32,7 @@ function BoardList({ overviews, drafts }: BoardListData): ReactElement {
   const navigation = useAppNavigation();
   const requirePro = useRequirePro();
   const { runAction } = useAction();
-  const { size } = useLayout();
+  const { size, hasLargeText } = useLayout();
   const [latestDraft, ...otherDrafts] = drafts;
 
   function openNewBoard(): void {
@@ -51,16 +51,18 @@ function BoardList({ overviews, drafts }: BoardListData): ReactElement {
   return (
     <Screen
       title="Boards"
+      leadingAction={
+        <IconButton
+          label="About"
+          icon={InfoIcon}
+          onPress={() => {
+            navigation.navigate('About');
+          }}
+        />
+      }
       actions={
         <>
           <IconButton label="Backup & Restore" icon={DatabaseBackupIcon} onPress={openBackup} />
-          <IconButton
-            label="About"
-            icon={InfoIcon}
-            onPress={() => {
-              navigation.navigate('About');
-            }}
-          />
           {size === 'compact' ? (
             <IconButton {...newBoardProps} />
           ) : (
@@ -82,7 +84,9 @@ function BoardList({ overviews, drafts }: BoardListData): ReactElement {
               ListHeaderComponent={
                 <>
                   {size !== 'expanded' && latestDraft && <ContinueBand draft={latestDraft} />}
-                  {size !== 'compact' && <BoardTableHeader boardCount={overviews.length} />}
+                  {size !== 'compact' && !hasLargeText && (
+                    <BoardTableHeader boardCount={overviews.length} />
+                  )}
                 </>
               }
               renderItem={({ item }) => <BoardRow overview={item} />}

@@ -25,8 +25,9 @@ export const BoardRow = memo(function BoardRow({ overview }: BoardRowProps): Rea
   const styles = useStyles();
   const { services } = useCommandContext();
   const navigation = useAppNavigation();
-  const { size, gutter } = useLayout();
-  const isCompact = size === 'compact';
+  const { size, gutter, hasLargeText } = useLayout();
+  const isCompact = size === 'compact' || hasLargeText;
+  const hasThumbnail = size !== 'compact' || !hasLargeText;
   const { board, pointCount, sessionCount, latestSession } = overview;
   const counts = `${formatCount(pointCount, 'point')} · ${formatCount(sessionCount, 'session')}`;
   const updatedDate = formatRelativeDate(overview.updatedAt, services.getCurrentTime());
@@ -41,7 +42,9 @@ export const BoardRow = memo(function BoardRow({ overview }: BoardRowProps): Rea
       style={[styles.row, { paddingLeft: gutter }]}
     >
       {/* The key stops a recycled row from showing the previous board's dots. */}
-      <LatestThumbnail key={board.id} overview={overview} width={isCompact ? 96 : 132} />
+      {hasThumbnail && (
+        <LatestThumbnail key={board.id} overview={overview} width={isCompact ? 96 : 132} />
+      )}
       <View style={styles.texts}>
         <View style={styles.names}>
           <Text variant={isCompact ? 'body' : 'heading'} font="semiBold" numberOfLines={2}>

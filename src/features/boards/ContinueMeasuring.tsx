@@ -26,10 +26,11 @@ export function ContinueBand({ draft: { session, board } }: { draft: Draft }): R
   const openSession = useOpenSession();
   const { counts } = session.summary;
   const totalCount = getTotalCount(counts);
+  const { gutter, hasLargeText } = useLayout();
   return (
-    <View style={[styles.band, { paddingHorizontal: useLayout().gutter }]}>
-      <View style={styles.row}>
-        <View style={styles.texts}>
+    <View style={[styles.band, { paddingHorizontal: gutter }]}>
+      <View style={hasLargeText ? styles.stack : styles.row}>
+        <View style={!hasLargeText && styles.texts}>
           <Text variant="label" color="textTertiary">
             Continue measuring
           </Text>
@@ -148,6 +149,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  stack: { gap: 12 },
   texts: { flex: 1, gap: 2 },
   heading: { gap: 4 },
   map: { height: 224 },

@@ -19,6 +19,12 @@ interface DeleteBoardRowProps {
   onDeleted: () => void;
 }
 
+function describeContents(pointCount: number, sessionCount: number): string {
+  const points = formatCount(pointCount, 'test point');
+  if (sessionCount > 0) return `Its ${points} and ${formatCount(sessionCount, 'session')}`;
+  return pointCount > 0 ? `The board and its ${points}` : 'The board';
+}
+
 export function DeleteBoardRow(props: DeleteBoardRowProps): ReactElement {
   const { board, pointCount, sessionCount, onDeleted } = props;
   const context = useCommandContext();
@@ -30,7 +36,7 @@ export function DeleteBoardRow(props: DeleteBoardRowProps): ReactElement {
     if (protectedSessions.length > 0) return explainRefusal(protectedSessions);
     const choice = await showDialog({
       title: `Delete “${board.name}”?`,
-      message: `Its ${formatCount(pointCount, 'test point')} and ${formatCount(sessionCount, 'session')} will be erased from this device, with every reading. This can’t be undone.`,
+      message: `${describeContents(pointCount, sessionCount)} will be erased from this device. This can’t be undone.`,
       buttons: [{ label: 'Delete board', choice: 'delete', variant: 'destructive' }, CANCEL_BUTTON],
     });
     if (choice !== 'delete') return;

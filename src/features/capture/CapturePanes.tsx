@@ -5,8 +5,9 @@ import type { TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '../../components/IconButton';
 import { MapIcon } from '../../components/icons';
-import { useHasLargeText } from '../../components/readings/reading-columns';
 import { ReadingTableHeader } from '../../components/readings/ReadingTableHeader';
+import { PinnedTextScale } from '../../components/Text';
+import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import type { CaptureEditor } from './capture-editor';
 import { CaptureBanner } from './CaptureBanner';
@@ -37,7 +38,7 @@ export function CapturePanes(props: CapturePanesProps): ReactElement {
   const { editor, data, actions, isInteractive, onNote } = props;
   const styles = useStyles();
   const { hasTwoPanes, hasMap, isWide, isDense } = useCaptureLayout();
-  const hasLargeText = useHasLargeText();
+  const { hasLargeText } = useLayout();
   const hasSoftKeyboard = useKeyboardState(
     ({ isVisible, height }) => isVisible && height >= MIN_SOFT_KEYBOARD_HEIGHT,
   );
@@ -78,15 +79,17 @@ export function CapturePanes(props: CapturePanesProps): ReactElement {
         <View style={[styles.mapAboveList, hasSoftKeyboard && styles.hidden]}>{map}</View>
       )}
       <View style={styles.fill}>
-        <CaptureBanner
-          editor={editor}
-          isUpdateOffered={data.isSnapshotOutdated && hasRoomForOffer}
-          onUpdatePoints={actions.updatePoints}
-        />
-        {!hasSoftKeyboard && <CaptureProgress editor={editor} />}
-        <CaptureFilterBar editor={editor} isCompact={!isWide} onDone={focusInput}>
-          {!hasMap && <IconButton label="Map" icon={MapIcon} onPress={actions.openMap} />}
-        </CaptureFilterBar>
+        <PinnedTextScale>
+          <CaptureBanner
+            editor={editor}
+            isUpdateOffered={data.isSnapshotOutdated && hasRoomForOffer}
+            onUpdatePoints={actions.updatePoints}
+          />
+          {!hasSoftKeyboard && <CaptureProgress editor={editor} />}
+          <CaptureFilterBar editor={editor} isCompact={!isWide} onDone={focusInput}>
+            {!hasMap && <IconButton label="Map" icon={MapIcon} onPress={actions.openMap} />}
+          </CaptureFilterBar>
+        </PinnedTextScale>
         {isWide ? <ReadingTableHeader /> : <View style={styles.divider} />}
         <CaptureList
           editor={editor}

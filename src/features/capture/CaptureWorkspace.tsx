@@ -8,7 +8,6 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { CheckIcon, CircleEllipsisIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
-import { MAX_HEADER_FONT_SCALE } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { formatTime } from '../../domain/date-format';
 import { useLayout } from '../../theme/use-layout';
@@ -144,11 +143,7 @@ function Subtitle({ editor, serialNumber }: SubtitleProps): ReactElement {
   const hasSerial = !isCompact && serialNumber.length <= MAX_SUBTITLE_SERIAL_LENGTH;
   const parts = ['Draft', hasSerial && serialNumber, SAVE_STATUS_LABELS[saveStatus] + time];
   return (
-    <Text
-      variant="caption"
-      color={saveStatus === 'failed' ? 'fail' : 'textTertiary'}
-      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-    >
+    <Text variant="caption" color={saveStatus === 'failed' ? 'fail' : 'textTertiary'}>
       {parts.filter(Boolean).join(' · ')}
     </Text>
   );

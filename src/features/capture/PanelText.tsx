@@ -1,8 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Text } from '../../components/Text';
-
-/** The reading panel does not scroll, so larger text would leave no room for the list. */
-const MAX_PANEL_FONT_SCALE = 1.3;
+import { MAX_PINNED_FONT_SCALE, Text } from '../../components/Text';
 
 /** Text of the reading panel; by default one line of supporting text. */
 export function PanelText(props: ComponentProps<typeof Text>): ReactElement {
@@ -11,7 +8,7 @@ export function PanelText(props: ComponentProps<typeof Text>): ReactElement {
       variant="detail"
       color="textTertiary"
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
       {...props}
     />
   );

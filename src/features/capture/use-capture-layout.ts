@@ -1,8 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useLayout } from '../../theme/use-layout';
 
-/** A phone in landscape is lower than this. */
-const MIN_STACKED_HEIGHT = 520;
 const MIN_ROOMY_HEIGHT = 700;
 
 export interface CaptureLayout {
@@ -16,12 +14,11 @@ export interface CaptureLayout {
 }
 
 export function useCaptureLayout(): CaptureLayout {
-  const { size } = useLayout();
-  const { width, height } = useWindowDimensions();
-  const isLowLandscape = height < MIN_STACKED_HEIGHT && width > height;
-  const isWide = size !== 'compact' && !isLowLandscape;
+  const { size, isLow } = useLayout();
+  const { height } = useWindowDimensions();
+  const isWide = size !== 'compact' && !isLow;
   return {
-    hasTwoPanes: size === 'expanded' || isLowLandscape,
+    hasTwoPanes: size === 'expanded' || isLow,
     hasMap: isWide && (size === 'expanded' || height >= MIN_ROOMY_HEIGHT),
     isWide,
     isDense: height < MIN_ROOMY_HEIGHT,

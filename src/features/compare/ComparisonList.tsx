@@ -120,5 +120,5 @@ const styles = StyleSheet.create({
     paddingRight: 16,
   },
   wideToolbar: { paddingTop: 8, paddingLeft: 10, paddingRight: 20 },
-  legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 10, paddingRight: 0 },
 });

@@ -7,6 +7,7 @@ import { StatusIcon } from '../../components/StatusIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { appendUnit } from '../../domain/decimal-format';
+import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { describeCells } from './comparison-cells';
 import type { ComparisonCells, ValueCell } from './comparison-cells';
@@ -89,11 +90,17 @@ function WideCells({ cells, gauge }: CellsProps): ReactElement {
 
 function CompactCells({ cells, gauge }: CellsProps): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const { point, change, percent } = cells;
   return (
     <>
+      {hasLargeText && (
+        <View style={styles.line}>
+          <PointName cells={cells} />
+        </View>
+      )}
       <View style={[styles.line, styles.wrapping]}>
-        <PointName cells={cells} />
+        {!hasLargeText && <PointName cells={cells} />}
         <Text variant="signal" font="monoSemiBold">
           {change && appendUnit(change, point.unit)}
         </Text>
@@ -105,7 +112,7 @@ function CompactCells({ cells, gauge }: CellsProps): ReactElement {
         <ValueWithStatus cell={cells.baseline} side="baseline" />
         <Icon icon={ArrowRightIcon} color="textTertiary" size={14} />
         <ValueWithStatus cell={cells.current} side="current" />
-        <View style={styles.compactGauge}>{gauge}</View>
+        {!hasLargeText && <View style={styles.compactGauge}>{gauge}</View>}
       </View>
     </>
   );
@@ -155,7 +162,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
   },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
   name: { flex: 1.4 },
   value: { flex: 1 },
   valueContent: { flexDirection: 'row', alignItems: 'center', gap: 4 },

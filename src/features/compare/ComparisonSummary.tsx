@@ -86,8 +86,8 @@ export function ComparisonPane({
           shifts={shifts}
           style={styles.map}
         />
-        <View style={styles.line}>
-          <Text variant="caption" color="textTertiary" style={styles.fill}>
+        <View style={[styles.line, styles.wrapping]}>
+          <Text variant="caption" color="textTertiary" style={styles.haloNote}>
             A larger halo means a larger shift.
           </Text>
           <SideSelector points={current.session.pointSnapshot} side={side} onChange={setSide} />
@@ -183,6 +183,8 @@ const useStyles = createThemedStyles((colors) => ({
   group: { gap: 8 },
   map: { height: 190 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  wrapping: { flexWrap: 'wrap' },
+  haloNote: { flexGrow: 1, flexBasis: 120 },
   fill: { flex: 1 },
   serial: { maxWidth: '40%' },
   session: { gap: 4, paddingBottom: 14, borderBottomWidth: 1, borderColor: colors.divider },

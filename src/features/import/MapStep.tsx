@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useHardwareBack } from '../../components/use-hardware-back';
 import type { Side } from '../../domain/types';
+import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { formatOutline } from '../sessions/BoardSummary';
 import { ChoiceField } from './ChoiceField';
@@ -36,6 +37,7 @@ const FLIP_SEGMENTS = [
 
 export function MapStep({ draft, dots, onDone }: MapStepProps): ReactElement {
   const styles = useStyles();
+  const { isLow } = useLayout();
   const { options, request, setOptions } = draft;
   const points = dots.map(({ point }) => point);
   const isTopEmpty = points.length > 0 && points.every((point) => point.side === 'bottom');
@@ -51,56 +53,61 @@ export function MapStep({ draft, dots, onDone }: MapStepProps): ReactElement {
       onBack={onDone}
       footer={<Button label="Done" onPress={onDone} />}
     >
-      <View style={styles.mapArea}>
-        <BoardMap
-          outline={draft.outline}
-          dots={dots}
-          side={side}
-          selectedId={selectedId}
-          onSelect={setSelectedId}
-          hasRulers
-          style={styles.map}
-        />
-        <SideSelector points={points} side={side} onChange={setChosenSide} />
+      <View style={[styles.fill, isLow && styles.row]}>
+        <View style={styles.mapArea}>
+          <BoardMap
+            outline={draft.outline}
+            dots={dots}
+            side={side}
+            selectedId={selectedId}
+            onSelect={setSelectedId}
+            hasRulers
+            style={styles.fill}
+          />
+          <SideSelector points={points} side={side} onChange={setChosenSide} />
+        </View>
+        <ScrollView
+          style={isLow ? styles.fill : styles.settings}
+          contentContainerStyle={styles.settingsContent}
+        >
+          <ChoiceField
+            label="Length unit"
+            hint={
+              options.lengthUnit === null
+                ? 'The file names no unit. Check the size of the outline.'
+                : 'A coordinate written with its own unit keeps it.'
+            }
+            segments={UNIT_SEGMENTS}
+            value={options.lengthUnit ?? 'mm'}
+            onChange={(lengthUnit) => {
+              setOptions({ ...options, lengthUnit });
+            }}
+          />
+          {options.columns.side === undefined && (
+            <ChoiceField
+              label="The parts in this file are on the"
+              segments={SIDE_SEGMENTS}
+              value={options.defaultSide ?? 'top'}
+              onChange={(defaultSide) => {
+                setOptions({ ...options, defaultSide });
+                setChosenSide(null);
+              }}
+            />
+          )}
+          {request.parts.some((part) => part.side === 'bottom') && (
+            <ChoiceField
+              label="X of the bottom side"
+              hint="Flip it if the bottom is mirrored or off the board."
+              segments={FLIP_SEGMENTS}
+              value={request.flipsBottomX ? 'flipped' : 'asWritten'}
+              onChange={(value) => {
+                draft.setChoices({ flipsBottomX: value === 'flipped' });
+                setChosenSide('bottom');
+              }}
+            />
+          )}
+        </ScrollView>
       </View>
-      <ScrollView style={styles.settings} contentContainerStyle={styles.settingsContent}>
-        <ChoiceField
-          label="Length unit"
-          hint={
-            options.lengthUnit === null
-              ? 'The file names no unit. Check the size of the outline.'
-              : 'A coordinate written with its own unit keeps it.'
-          }
-          segments={UNIT_SEGMENTS}
-          value={options.lengthUnit ?? 'mm'}
-          onChange={(lengthUnit) => {
-            setOptions({ ...options, lengthUnit });
-          }}
-        />
-        {options.columns.side === undefined && (
-          <ChoiceField
-            label="The parts in this file are on the"
-            segments={SIDE_SEGMENTS}
-            value={options.defaultSide ?? 'top'}
-            onChange={(defaultSide) => {
-              setOptions({ ...options, defaultSide });
-              setChosenSide(null);
-            }}
-          />
-        )}
-        {request.parts.some((part) => part.side === 'bottom') && (
-          <ChoiceField
-            label="X of the bottom side"
-            hint="Flip it if the bottom is mirrored or off the board."
-            segments={FLIP_SEGMENTS}
-            value={request.flipsBottomX ? 'flipped' : 'asWritten'}
-            onChange={(value) => {
-              draft.setChoices({ flipsBottomX: value === 'flipped' });
-              setChosenSide('bottom');
-            }}
-          />
-        )}
-      </ScrollView>
     </Screen>
   );
 }
@@ -115,7 +122,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.background,
   },
-  map: { flex: 1 },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
   settings: { flexGrow: 0, maxHeight: '45%' },
   settingsContent: { gap: 16, padding: 16 },
 }));

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useHasLargeText } from '../../components/readings/reading-columns';
 import { STATUS_LABELS, StatusIcon } from '../../components/StatusIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatPointName, getStatus } from '../../domain/measured-points';
+import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import type { MapOverlay } from './map-overlay';
 
@@ -19,7 +19,7 @@ export function HighlightCards(props: HighlightCardsProps): ReactElement | null 
   const { overlay, isWide, selectedId, onSelect } = props;
   const styles = useStyles();
   const regularColumnCount = isWide ? 4 : 2;
-  const hasLargeText = useHasLargeText();
+  const { hasLargeText } = useLayout();
   const columnCount = hasLargeText ? regularColumnCount / 2 : regularColumnCount;
   if (overlay.highlights.length === 0) return null;
   return (

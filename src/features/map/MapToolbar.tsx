@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SideSelector } from '../../components/board-map/SideSelector';
 import { BaselineMark } from '../../components/readings/BaselineMark';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Text } from '../../components/Text';
+import { PinnedTextScale, Text } from '../../components/Text';
 import type { Side } from '../../domain/types';
 import { describeUnavailableBaseline } from '../shell/baseline-messages';
 import type { SessionView } from '../sessions/session-view';
@@ -23,30 +23,36 @@ export function MapToolbar(props: MapToolbarProps): ReactElement {
   const { view, isWide, mode, onModeChange, side, onSideChange } = props;
   const { baseline, content } = view;
   return (
-    <View style={styles.toolbar}>
-      <View style={styles.controls}>
-        <SegmentedControl
-          segments={[
-            { value: 'results', label: 'Results' },
-            { value: 'difference', label: isWide ? 'Difference from baseline' : 'Difference' },
-          ]}
-          width="content"
-          value={mode}
-          onChange={onModeChange}
-        />
-        {isWide && baseline.kind === 'available' && (
-          <View style={styles.baselineSlot}>
-            <BaselineName title={baseline.content.session.title} />
-          </View>
+    <PinnedTextScale>
+      <View style={styles.toolbar}>
+        <View style={styles.controls}>
+          <SegmentedControl
+            segments={[
+              { value: 'results', label: 'Results' },
+              { value: 'difference', label: isWide ? 'Difference from baseline' : 'Difference' },
+            ]}
+            width="content"
+            value={mode}
+            onChange={onModeChange}
+          />
+          {isWide && baseline.kind === 'available' && (
+            <View style={styles.baselineSlot}>
+              <BaselineName title={baseline.content.session.title} />
+            </View>
+          )}
+          <SideSelector
+            points={content.session.pointSnapshot}
+            side={side}
+            onChange={onSideChange}
+          />
+        </View>
+        {mode === 'difference' && baseline.kind !== 'available' && (
+          <Text role="alert" aria-live="polite" variant="detail" color="textSecondary">
+            No differences to show. {describeUnavailableBaseline(baseline)}
+          </Text>
         )}
-        <SideSelector points={content.session.pointSnapshot} side={side} onChange={onSideChange} />
       </View>
-      {mode === 'difference' && baseline.kind !== 'available' && (
-        <Text role="alert" aria-live="polite" variant="detail" color="textSecondary">
-          No differences to show. {describeUnavailableBaseline(baseline)}
-        </Text>
-      )}
-    </View>
+    </PinnedTextScale>
   );
 }
 

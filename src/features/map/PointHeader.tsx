@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
     paddingTop: 9,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
 });

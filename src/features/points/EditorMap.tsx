@@ -8,6 +8,7 @@ import type { Position } from '../../components/board-map/map-geometry';
 import { SideSelector } from '../../components/board-map/SideSelector';
 import { Button } from '../../components/Button';
 import { CrosshairIcon, MoveIcon } from '../../components/icons';
+import { PinnedTextScale } from '../../components/Text';
 import { formatCount } from '../../domain/text';
 import type { Side } from '../../domain/types';
 import { listPlaceablePoints } from './editor-data';
@@ -67,12 +68,14 @@ export function EditorMap(props: EditorMapProps): ReactElement {
 
   return (
     <View style={styles.map}>
-      <View style={styles.toolbar}>
-        <View style={styles.hint}>
-          {movablePoint ? <MoveHint point={movablePoint} /> : <PlacementOffer {...props} />}
+      <PinnedTextScale>
+        <View style={styles.toolbar}>
+          <View style={styles.hint}>
+            {movablePoint ? <MoveHint point={movablePoint} /> : <PlacementOffer {...props} />}
+          </View>
+          <SideSelector points={shownPoints} side={side} onChange={changeSide} />
         </View>
-        <SideSelector points={shownPoints} side={side} onChange={changeSide} />
-      </View>
+      </PinnedTextScale>
       <MemoizedBoardMap
         outline={board}
         dots={dots}

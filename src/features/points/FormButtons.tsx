@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { CopyPlusIcon, TrashIcon } from '../../components/icons';
+import { PinnedTextScale } from '../../components/Text';
 import type { PointDraft } from './point-form';
 import type { PointActions } from './use-point-actions';
 
@@ -15,49 +16,52 @@ interface FormButtonsProps {
 
 export function FormButtons({ draft, actions, onCancel }: FormButtonsProps): ReactElement {
   return (
-    <View style={styles.buttons}>
-      {onCancel && (
-        <Button variant="text" label="Cancel" onPress={onCancel} style={styles.cancel} />
-      )}
-      {draft.intent === 'edit' && (
-        <>
-          <IconButton
-            label="Delete point"
-            icon={TrashIcon}
-            color="fail"
-            onPress={() => {
-              actions.remove([draft.source]);
-            }}
-          />
+    <PinnedTextScale>
+      <View style={styles.buttons}>
+        {onCancel && (
+          <Button variant="text" label="Cancel" onPress={onCancel} style={styles.cancel} />
+        )}
+        {draft.intent === 'edit' && (
+          <>
+            <IconButton
+              label="Delete point"
+              icon={TrashIcon}
+              color="fail"
+              onPress={() => {
+                actions.remove([draft.source]);
+              }}
+            />
+            <Button
+              variant="secondary"
+              label="Duplicate"
+              icon={CopyPlusIcon}
+              onPress={() => {
+                actions.openDuplicate(draft.source);
+              }}
+            />
+          </>
+        )}
+        {draft.intent === 'add' && (
           <Button
             variant="secondary"
-            label="Duplicate"
-            icon={CopyPlusIcon}
+            label="Save and add another"
+            style={!onCancel && styles.fullWidth}
+            isDisabled={actions.isRunning}
             onPress={() => {
-              actions.openDuplicate(draft.source);
+              actions.saveDraft('addAnother');
             }}
           />
-        </>
-      )}
-      {draft.intent === 'add' && (
+        )}
         <Button
-          variant="secondary"
-          label="Save and add another"
+          label="Save point"
           isDisabled={actions.isRunning}
           onPress={() => {
-            actions.saveDraft('addAnother');
+            actions.saveDraft('close');
           }}
+          style={!onCancel && styles.fullWidth}
         />
-      )}
-      <Button
-        label="Save point"
-        isDisabled={actions.isRunning}
-        onPress={() => {
-          actions.saveDraft('close');
-        }}
-        style={!onCancel && styles.fullWidth}
-      />
-    </View>
+      </View>
+    </PinnedTextScale>
   );
 }
 

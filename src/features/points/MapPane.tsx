@@ -62,7 +62,7 @@ export function MapPane({ data, editor, actions, layout }: MapPaneProps): ReactE
             <PointDetails data={data} point={detailedPoint} actions={actions} />
           </View>
         )}
-        {layout.isSideBySide && !hasPanel && mode.kind === 'browse' && (
+        {layout.isSideBySide && !layout.isCompact && !hasPanel && mode.kind === 'browse' && (
           <Text variant="detail" color="textTertiary" style={styles.hint}>
             Choose a row or a dot to open its point. Drag a row’s handle to change the measuring
             order.

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
+import { PinnedTextScale, Text } from '../../components/Text';
 import { listPlaceablePoints } from './editor-data';
 import type { EditorData } from './editor-data';
 import type { EditorState } from './use-editor-state';
@@ -20,21 +20,23 @@ export function PlacementButtons({ data, editor }: PlacementButtonsProps): React
   const nextPoint =
     data.activePoints.slice(currentIndex + 1).find((other) => others.includes(other)) ?? others[0];
   return (
-    <View style={styles.buttons}>
-      <Text variant="detail" color="textSecondary" style={styles.progress}>
-        {unplacedPoints.length === 0 ? 'All placed' : `${unplacedPoints.length} to place`}
-      </Text>
-      <Button variant={nextPoint ? 'secondary' : 'primary'} label="Done" onPress={closePanel} />
-      {nextPoint && (
-        <Button
-          label={point?.x === null ? 'Skip' : 'Next point'}
-          onPress={() => {
-            setMode({ kind: 'place', pointId: nextPoint.id });
-          }}
-          style={styles.next}
-        />
-      )}
-    </View>
+    <PinnedTextScale>
+      <View style={styles.buttons}>
+        <Text variant="detail" color="textSecondary" style={styles.progress}>
+          {unplacedPoints.length === 0 ? 'All placed' : `${unplacedPoints.length} to place`}
+        </Text>
+        <Button variant={nextPoint ? 'secondary' : 'primary'} label="Done" onPress={closePanel} />
+        {nextPoint && (
+          <Button
+            label={point?.x === null ? 'Skip' : 'Next point'}
+            onPress={() => {
+              setMode({ kind: 'place', pointId: nextPoint.id });
+            }}
+            style={styles.next}
+          />
+        )}
+      </View>
+    </PinnedTextScale>
   );
 }
 

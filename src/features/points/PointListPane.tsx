@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { LockIcon } from '../../components/icons';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { PinnedTextScale } from '../../components/Text';
 import { matchesSearch } from '../../domain/reading-filter';
 import { createThemedStyles } from '../../theme/use-theme';
 import { DraftRow } from './DraftRow';
@@ -65,44 +66,46 @@ export function PointListPane({
 
   return (
     <View style={styles.pane}>
-      <View style={styles.controls}>
-        <View style={styles.toolbar}>
-          <SearchField value={searchText} onChange={setSearchText} />
-          {checkedDesignators ? (
-            <Button
-              variant="text"
-              label={areAllChecked && shownPoints.length > 0 ? 'Deselect all' : 'Select all'}
-              isDisabled={shownPoints.length === 0}
-              onPress={toggleShownPoints}
-            />
-          ) : (
-            <Button
-              variant="text"
-              label="Select"
-              isDisabled={isArchiveShown || activePoints.length === 0}
-              onPress={() => {
-                editor.requestMode({ kind: 'select', designators: new Set() });
-              }}
-            />
+      <PinnedTextScale>
+        <View style={styles.controls}>
+          <View style={styles.toolbar}>
+            <SearchField value={searchText} onChange={setSearchText} />
+            {checkedDesignators ? (
+              <Button
+                variant="text"
+                label={areAllChecked && shownPoints.length > 0 ? 'Deselect all' : 'Select all'}
+                isDisabled={shownPoints.length === 0}
+                onPress={toggleShownPoints}
+              />
+            ) : (
+              <Button
+                variant="text"
+                label="Select"
+                isDisabled={isArchiveShown || activePoints.length === 0}
+                onPress={() => {
+                  editor.requestMode({ kind: 'select', designators: new Set() });
+                }}
+              />
+            )}
+          </View>
+          {hasTabs && (
+            <View style={styles.tabs}>
+              <SegmentedControl
+                segments={[
+                  { value: 'active', label: 'Active', count: activePoints.length },
+                  { value: 'archived', label: 'Archived', count: archivedPoints.length },
+                ]}
+                value={tab}
+                onChange={(nextTab) => {
+                  editor.requestMode({ kind: 'browse' }, () => {
+                    setTab(nextTab);
+                  });
+                }}
+              />
+            </View>
           )}
         </View>
-        {hasTabs && (
-          <View style={styles.tabs}>
-            <SegmentedControl
-              segments={[
-                { value: 'active', label: 'Active', count: activePoints.length },
-                { value: 'archived', label: 'Archived', count: archivedPoints.length },
-              ]}
-              value={tab}
-              onChange={(nextTab) => {
-                editor.requestMode({ kind: 'browse' }, () => {
-                  setTab(nextTab);
-                });
-              }}
-            />
-          </View>
-        )}
-      </View>
+      </PinnedTextScale>
       {metrics.layout === 'table' && activePoints.some(({ id }) => lockedIds.has(id)) && (
         <View style={styles.lockNote}>
           <Note

@@ -9,7 +9,7 @@ import {
   TrashIcon,
   WandSparklesIcon,
 } from '../../components/icons';
-import { Text } from '../../components/Text';
+import { PinnedTextScale, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { BulkEdit } from '../../domain/point-bulk-edit';
 import { MIN_TARGET_SIZE } from '../../theme/use-layout';
@@ -52,27 +52,29 @@ export function SelectionButtons({
     },
   ];
   return (
-    <View style={styles.buttons}>
-      {buttons.map(({ label, caption, icon, color, onPress }) => (
-        <Touchable
-          key={label}
-          label={label}
-          disabled={isDisabled}
-          onPress={onPress}
-          style={styles.button}
-        >
-          <Icon icon={icon} color={isDisabled ? 'textTertiary' : color} size={21} />
-          <Text
-            variant="caption"
-            font="medium"
-            color={isDisabled ? 'textTertiary' : color}
-            style={styles.caption}
+    <PinnedTextScale>
+      <View style={styles.buttons}>
+        {buttons.map(({ label, caption, icon, color, onPress }) => (
+          <Touchable
+            key={label}
+            label={label}
+            disabled={isDisabled}
+            onPress={onPress}
+            style={styles.button}
           >
-            {caption}
-          </Text>
-        </Touchable>
-      ))}
-    </View>
+            <Icon icon={icon} color={isDisabled ? 'textTertiary' : color} size={21} />
+            <Text
+              variant="caption"
+              font="medium"
+              color={isDisabled ? 'textTertiary' : color}
+              style={styles.caption}
+            >
+              {caption}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </PinnedTextScale>
   );
 }
 

@@ -19,16 +19,19 @@ const MIN_MAP_HEIGHT = 120;
 const RULER_HEIGHT = 24;
 /** Height of the header, the side selector and the whole form on a tablet. */
 const TABLET_CONTROLS_HEIGHT = 484;
+/** Height of the header, the side selector and the placement buttons on a phone in landscape. */
+const LOW_CONTROLS_HEIGHT = 190;
 
 /** `hasPanel`: a form or a point's details are shown with the map. */
 export function useEditorLayout(outline: Outline, hasPanel: boolean): EditorLayout {
   const { width, height } = useWindowDimensions();
-  const { size, gutter } = useLayout();
-  const isCompact = size === 'compact';
+  const { size, gutter, isLow } = useLayout();
+  const isCompact = size === 'compact' || isLow;
   const isSideBySide = size === 'expanded' || width > height;
   const listWidth = isSideBySide ? Math.min(MAX_LIST_WIDTH, Math.round(width * 0.46)) : width;
 
   function getMaxMapHeight(): number {
+    if (isLow) return height - LOW_CONTROLS_HEIGHT;
     if (!isSideBySide) return height * 0.28;
     return hasPanel ? Math.max(height - TABLET_CONTROLS_HEIGHT, height * 0.4) : height * 0.62;
   }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ButtonStack } from '../../components/ButtonStack';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { ProductId } from '../../domain/entitlement';
@@ -67,15 +68,17 @@ export function ProScreen({ navigation, route }: RouteProps<'Pro'>): ReactElemen
     if (actions.isWaiting) return <WaitingButtons onCancel={actions.cancelWaiting} />;
     if (products === null) return <WaitingButtons onCancel={cancelLoading} />;
     return (
-      <View style={styles.buttons}>
+      <>
         {selected?.id === 'pro_lifetime' && plan.productId !== null && (
           <Text variant="detail" color="textSecondary" style={styles.warning}>
             Lifetime does not cancel your subscription. Cancel it in the store after you buy.
           </Text>
         )}
-        {renderPrimaryButton()}
-        <Button variant="text" label="Restore purchases" onPress={actions.restorePurchases} />
-      </View>
+        <ButtonStack>
+          {renderPrimaryButton()}
+          <Button variant="text" label="Restore purchases" onPress={actions.restorePurchases} />
+        </ButtonStack>
+      </>
     );
   }
 
@@ -130,15 +133,14 @@ export function ProScreen({ navigation, route }: RouteProps<'Pro'>): ReactElemen
 
 function WaitingButtons({ onCancel }: { onCancel: () => void }): ReactElement {
   return (
-    <View style={styles.buttons}>
+    <ButtonStack>
       <Button label="Waiting for the store" isBusy onPress={onCancel} />
       <Button variant="text" label="Cancel" onPress={onCancel} />
-    </View>
+    </ButtonStack>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: 12, paddingHorizontal: 16, paddingTop: 16 },
-  buttons: { gap: 4 },
-  warning: { paddingBottom: 6, textAlign: 'center' },
+  warning: { textAlign: 'center' },
 });

@@ -5,5 +5,5 @@ import { useHasPro } from './use-pro';
 
 /** Marks an action that needs Pro, for a user who lacks it. */
 export function ProTag(): ReactElement | null {
-  return useHasPro() ? null : <Tag label="Pro" icon={LockIcon} />;
+  return useHasPro() ? null : <Tag label="Pro" icon={LockIcon} tone="accent" />;
 }

@@ -99,8 +99,8 @@ export function BoardPane({ board, pointCount, baseline, preview }: BoardSession
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  titles: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
+  titles: { flexGrow: 1, flexBasis: 200, gap: 2 },
   group: { gap: 10 },
   map: { height: 236 },
 });

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDateTime } from '../../domain/date-format';
 import { MAP_COLORS } from '../../theme/colors';
-import { MIN_TARGET_SIZE } from '../../theme/use-layout';
+import { MIN_TARGET_SIZE, useLayout } from '../../theme/use-layout';
 
 interface ChecksumPanelProps {
   checksum: string;
@@ -43,6 +43,8 @@ const FAILED = {
 export function ChecksumPanel(props: ChecksumPanelProps): ReactElement {
   const { checksum, adoptedAt, isVerified, isNewlySealed, onCopy } = props;
   const [isCopied, setIsCopied] = useState(false);
+  const { isNarrow, hasLargeText } = useLayout();
+  const hasTwoColumns = isNarrow || hasLargeText;
   const look = isVerified ? VERIFIED : FAILED;
   const CopyStateIcon = isCopied ? CheckIcon : CopyIcon;
   return (
@@ -72,7 +74,7 @@ export function ChecksumPanel(props: ChecksumPanelProps): ReactElement {
             <Animated.View
               key={index}
               entering={FadeIn.delay(index * GROUP_DELAY_MS)}
-              style={styles.group}
+              style={[styles.group, hasTwoColumns && styles.wideGroup]}
             >
               <Text selectable variant="checksum" style={styles.groupText}>
                 {group}
@@ -99,7 +101,7 @@ export function ChecksumPanel(props: ChecksumPanelProps): ReactElement {
 const styles = StyleSheet.create({
   panel: { borderRadius: 12, borderWidth: 1, backgroundColor: MAP_COLORS.background },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 16 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
   copy: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
@@ -117,8 +119,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: MAP_COLORS.gridMajor,
   },
-  // Four groups to a line; enlarged text wraps to fewer.
   group: { minWidth: '25%', alignItems: 'center' },
+  wideGroup: { minWidth: '50%' },
   groupText: { color: MAP_COLORS.label, fontSize: 14 },
   footer: {
     flexDirection: 'row',

@@ -40,7 +40,8 @@ function SessionList(data: BoardSessions): ReactElement {
   const navigation = useAppNavigation();
   const showDialog = useShowDialog();
   const { runAction } = useAction();
-  const { size } = useLayout();
+  const { size, isLow } = useLayout();
+  const hasFooter = size === 'compact' && !isLow;
   const isBlank = pointCount === 0 && sessions.length === 0;
 
   function openNewPoint(): void {
@@ -87,15 +88,15 @@ function SessionList(data: BoardSessions): ReactElement {
               navigation.navigate('BoardEditor', { boardId });
             }}
           />
-          {size !== 'compact' && startButton}
+          {!hasFooter && startButton}
         </>
       }
-      footer={size === 'compact' && startButton}
+      footer={hasFooter && startButton}
     >
       {isBlank ? (
         <NoPointsState onAdd={openNewPoint} onImport={openImport} />
       ) : (
-        <View style={size === 'expanded' ? styles.panes : styles.column}>
+        <View style={size === 'expanded' || isLow ? styles.panes : styles.column}>
           {size === 'expanded' ? <BoardPane {...data} /> : <BoardSummary {...data} />}
           <SessionTabs sessions={sessions} />
         </View>

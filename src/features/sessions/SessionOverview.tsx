@@ -99,6 +99,6 @@ export function SessionOverview({ view, failures }: SessionOverviewProps): React
 const styles = StyleSheet.create({
   heading: { gap: 6 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  boardName: { flexShrink: 1, marginLeft: 4 },
+  boardName: { flexShrink: 1 },
   notes: { gap: 2, paddingTop: 5 },
 });

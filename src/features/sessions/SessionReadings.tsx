@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ReadingFilterBar } from '../../components/readings/ReadingFilterBar';
 import { ReadingRow } from '../../components/readings/ReadingRow';
 import { ReadingTableHeader } from '../../components/readings/ReadingTableHeader';
-import { Text } from '../../components/Text';
+import { PinnedTextScale, Text } from '../../components/Text';
 import { countResults } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import { filterMeasuredPoints } from '../../domain/reading-filter';
@@ -48,13 +48,15 @@ export function SessionReadings({ view }: { view: SessionView }): ReactElement {
   const [searchText, setSearchText] = useState('');
   return (
     <View style={styles.readings}>
-      <ReadingFilterBar
-        counts={countResults(view.measuredPoints)}
-        filter={filter}
-        onFilterChange={setFilter}
-        searchText={searchText}
-        onSearchChange={setSearchText}
-      />
+      <PinnedTextScale>
+        <ReadingFilterBar
+          counts={countResults(view.measuredPoints)}
+          filter={filter}
+          onFilterChange={setFilter}
+          searchText={searchText}
+          onSearchChange={setSearchText}
+        />
+      </PinnedTextScale>
       {!isCompact && <ReadingTableHeader />}
       <FlashList
         data={filterMeasuredPoints(view.measuredPoints, filter, searchText)}

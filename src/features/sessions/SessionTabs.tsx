@@ -41,7 +41,8 @@ const EMPTY_STATES: Record<SessionState, { icon: LucideIcon; title: string; mess
 
 /** Until the user picks a tab, the first one that holds a session is shown. */
 export function SessionTabs({ sessions }: { sessions: SessionListItem[] }): ReactElement {
-  const isCompact = useLayout().size === 'compact';
+  const { size, isLow, hasLargeText } = useLayout();
+  const layout = size === 'compact' || isLow || hasLargeText ? 'compact' : 'wide';
   const actions = useSessionActions();
   const [pickedState, setPickedState] = useState<SessionState | null>(null);
   const segments = STATES.map((state) => ({
@@ -63,10 +64,10 @@ export function SessionTabs({ sessions }: { sessions: SessionListItem[] }): Reac
           keyExtractor={({ id }) => id}
           // A new session is inserted at the top, and should be visible there.
           maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={isCompact ? null : SessionTableHeader}
+          ListHeaderComponent={layout === 'wide' ? SessionTableHeader : null}
           // The key stops a recycled row from inheriting another row's open swipe actions.
           renderItem={({ item }) => (
-            <SwipeableSessionRow key={item.id} session={item} actions={actions} />
+            <SwipeableSessionRow key={item.id} session={item} layout={layout} actions={actions} />
           )}
         />
       )}

@@ -11,7 +11,6 @@ import { Touchable } from '../../components/Touchable';
 import type { SessionListItem } from '../../domain/session-summary';
 import type { SessionState } from '../../domain/types';
 import type { ColorName } from '../../theme/colors';
-import { useLayout } from '../../theme/use-layout';
 import { useColors } from '../../theme/use-theme';
 import { CompactSessionRow, describeSession, WideSessionRow } from './SessionRow';
 import { useOpenSession } from './use-open-session';
@@ -19,6 +18,7 @@ import type { SessionActions } from './use-session-actions';
 
 interface SwipeableSessionRowProps {
   session: SessionListItem;
+  layout: 'compact' | 'wide';
   actions: SessionActions;
 }
 
@@ -49,10 +49,14 @@ const ROW_ACTIONS: Record<SessionState, RowAction[]> = {
   archived: [{ ...ARCHIVE, label: 'Unarchive', icon: ArchiveRestoreIcon }, DELETE],
 };
 
-export function SwipeableSessionRow({ session, actions }: SwipeableSessionRowProps): ReactElement {
+export function SwipeableSessionRow({
+  session,
+  layout,
+  actions,
+}: SwipeableSessionRowProps): ReactElement {
   const colors = useColors();
   const openSession = useOpenSession();
-  const Row = useLayout().size === 'compact' ? CompactSessionRow : WideSessionRow;
+  const Row = layout === 'compact' ? CompactSessionRow : WideSessionRow;
   // A swipe also ends in the row's onPress, which must not open the session.
   const isSwiped = useRef(false);
   const rowActions = ROW_ACTIONS[session.state];
