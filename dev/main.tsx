@@ -7,11 +7,15 @@ import { createBrowserServices } from './browser-services';
 await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
 const { App } = await import('../src/App');
 
-const services = createBrowserServices();
+let services = createBrowserServices();
 if (new URLSearchParams(location.search).has('sample')) {
   const { restoreSample } = await import('./restore-sample');
   // If the database cannot be opened, the app starts anyway and shows its own error screen.
   await restoreSample(services).catch(console.error);
+}
+if (window.storageScript) {
+  const { applyStorageScript } = await import('./storage-script');
+  services = await applyStorageScript(services, window.storageScript);
 }
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html has no element with id "root"');

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { CommandContext } from '../../src/commands/context';
 import type { Board, Reading, Session, SessionContent, TestPoint } from '../../src/domain/types';
 import { commitChanges } from '../../src/storage/commit-changes';
+import type { Change } from '../../src/storage/commit-changes';
 import { createSessionChanges } from '../../src/storage/session-content';
 import { createSettingsChange } from '../../src/storage/settings';
 import { TestDevice } from './test-device';
@@ -14,20 +15,24 @@ export interface Seed {
   isPro?: boolean;
 }
 
-/** Writes `seed` directly, bypassing the commands' rules. */
-export async function writeSeed({ database }: CommandContext, seed: Seed) {
+export function createSeedChanges(seed: Seed) {
   const entitlement = {
     tier: 'pro',
     productId: 'pro_lifetime',
     expiresAt: null,
     lastVerifiedAt: '2027-01-01T00:00:00.000Z',
   } as const;
-  await commitChanges(database, [
+  return [
     { collection: 'boards', put: seed.boards },
     { collection: 'testPoints', put: seed.points },
     ...(seed.sessions ?? []).flatMap(createSessionChanges),
     ...(seed.isPro ? [createSettingsChange({ entitlement, lastBackupAt: null })] : []),
-  ]);
+  ] satisfies Change[];
+}
+
+/** Writes `seed` directly, bypassing the commands' rules. */
+export async function writeSeed({ database }: CommandContext, seed: Seed) {
+  await commitChanges(database, createSeedChanges(seed));
 }
 
 /** Returns a new device whose open database holds `seed`. */

@@ -1,0 +1,44 @@
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const QUIET_PERIOD_MS = 200;
+
+/** The last size is the one in which the scenarios press their controls. */
+const VIEWPORTS = [
+  { width: 1180, height: 820 },
+  { width: 820, height: 1180 },
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+];
+
+/** Writes `screenshots/<name>/<width>x<height>-<theme>.png` for every size and theme. */
+export async function captureState(page: Page, name: string): Promise<void> {
+  await waitUntilSettled(page);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewport of VIEWPORTS) {
+      await page.setViewportSize(viewport);
+      await waitUntilSettled(page);
+      const fileName = `${viewport.width}x${viewport.height}-${colorScheme}.png`;
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, name, fileName),
+        caret: 'initial',
+      });
+    }
+  }
+}
+
+/** Resolves once the DOM has not changed for `QUIET_PERIOD_MS`. */
+async function waitUntilSettled(page: Page): Promise<void> {
+  await page.evaluate(async (quietPeriodMs) => {
+    let changedAt = performance.now();
+    const observer = new MutationObserver(() => (changedAt = performance.now()));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    while (performance.now() - changedAt < quietPeriodMs) {
+      await new Promise(requestAnimationFrame);
+      await new Promise((resolve) => requestIdleCallback(resolve));
+    }
+    observer.disconnect();
+  }, QUIET_PERIOD_MS);
+}
