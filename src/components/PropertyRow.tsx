@@ -19,7 +19,7 @@ export function PropertyRow({
 }: PropertyRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
-      <Text variant="detail" color="textTertiary">
+      <Text variant="detail" color="textTertiary" style={styles.label}>
         {label}
       </Text>
       <Text variant="detail" font={font} color={color} style={styles.value}>
@@ -31,5 +31,6 @@ export function PropertyRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 16, paddingVertical: 5 },
+  label: { maxWidth: '50%' },
   value: { flex: 1, textAlign: 'right' },
 });

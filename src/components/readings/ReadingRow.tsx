@@ -30,6 +30,8 @@ interface ReadingRowProps {
 
 /** Characters of value and unit. In a compact row, a longer value takes the gauge's width. */
 const MAX_VALUE_LENGTH_BESIDE_GAUGE = 10;
+/** With large text, a longer value takes a line of its own, so that its digits stay together. */
+const MAX_LARGE_VALUE_LENGTH = 8;
 
 export const ReadingRow = memo(function ReadingRow({
   measured,
@@ -47,8 +49,7 @@ export const ReadingRow = memo(function ReadingRow({
   const valueLength = formatReadingValue(reading, point.unit).length + point.unit.length;
   const hasCompactGauge =
     !isNarrow && !hasLargeText && valueLength <= MAX_VALUE_LENGTH_BESIDE_GAUGE;
-  // With large text, a long value takes a line of its own, so that its digits stay together.
-  const isValueStacked = hasLargeText && valueLength > MAX_VALUE_LENGTH_BESIDE_GAUGE;
+  const isValueStacked = hasLargeText && valueLength > MAX_LARGE_VALUE_LENGTH;
 
   const name = (
     <View style={isWide ? wideColumns.name : styles.compactName}>
