@@ -37,7 +37,8 @@ async function waitUntilSettled(page: Page): Promise<void> {
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
     while (performance.now() - changedAt < quietPeriodMs) {
       await new Promise(requestAnimationFrame);
-      await new Promise((resolve) => requestIdleCallback(resolve));
+      // Without a timeout, Chromium may never call back on a page that draws no frames.
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: quietPeriodMs }));
     }
     observer.disconnect();
   }, QUIET_PERIOD_MS);
