@@ -1,8 +1,9 @@
 import { formatCompactDate } from '../domain/date-format';
+import { scaleProgress } from '../domain/progress';
+import type { OnProgress, ReportProgress, YieldIfDue } from '../domain/progress';
 import type { Reading, SessionHeader } from '../domain/types';
 import { MAX_BACKUP_BYTE_COUNT } from '../formats/backup/backup-file';
-import { RECORD_BATCH_SIZE, findInBatches, scaleProgress } from '../formats/backup/batches';
-import type { ReportProgress } from '../formats/backup/batches';
+import { RECORD_BATCH_SIZE, findInBatches } from '../formats/backup/batches';
 import { createRecordValidators } from '../formats/backup/record-validators';
 import type { RecordValidators } from '../formats/backup/record-validators';
 import {
@@ -20,8 +21,7 @@ import { readSessionContent } from '../storage/session-content';
 import { createSettingsChange, readSettings } from '../storage/settings';
 import { getTimestamp } from './context';
 import type { CommandContext } from './context';
-import { createProgressReporter } from './cooperative';
-import type { OnProgress } from './cooperative';
+import { createProgressReporter } from './time-slicing';
 
 export interface WrittenBackup {
   output: OutputFile;
@@ -103,15 +103,19 @@ async function readReadings(
   const shareIds = createIdSharer();
   for (const [index, header] of sessions.entries()) {
     const content = await readSessionContent(database, header.id);
-    const pause = (): Promise<void> => report(index / sessions.length);
-    await pause();
+    const yieldIfDue = (): Promise<void> => report(index / sessions.length);
+    await yieldIfDue();
     const isIntact =
       content !== null &&
       boards.some(({ id }) => id === header.boardId) &&
       content.integrity !== 'failed' &&
       validators.sessions(content.session) === null &&
-      (await findInBatches(content.readings, RECORD_BATCH_SIZE, pause, validators.readings)) ===
-        null &&
+      (await findInBatches(
+        content.readings,
+        RECORD_BATCH_SIZE,
+        yieldIfDue,
+        validators.readings,
+      )) === null &&
       findSessionReferenceProblem(content) === null;
     if (isIntact) for (const reading of content.readings) readings.push(shareIds(reading));
     else damaged.push(header);
@@ -140,13 +144,13 @@ function createIdSharer(): (reading: Reading) => Reading {
 async function findBoardProblem(
   { boards, testPoints, sessions }: DeviceRecords,
   validators: RecordValidators,
-  pause: () => Promise<void>,
+  yieldIfDue: YieldIfDue,
 ): Promise<string | null> {
   return (
-    (await findInBatches(boards, RECORD_BATCH_SIZE, pause, (board) =>
+    (await findInBatches(boards, RECORD_BATCH_SIZE, yieldIfDue, (board) =>
       validators.boards(board) ? `Board “${board.name}” is damaged.` : null,
     )) ??
-    (await findInBatches(testPoints, RECORD_BATCH_SIZE, pause, (point) => {
+    (await findInBatches(testPoints, RECORD_BATCH_SIZE, yieldIfDue, (point) => {
       if (!validators.testPoints(point)) return null;
       const boardName = boards.find(({ id }) => id === point.boardId)?.name ?? '';
       return `Test point ${point.refDes} of board “${boardName}” is damaged.`;

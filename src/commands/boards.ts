@@ -6,7 +6,7 @@ import { normalizeText } from '../domain/text';
 import type { Board, BoardSnapshot } from '../domain/types';
 import { commitChanges } from '../storage/commit-changes';
 import type { Database } from '../storage/database';
-import { readBoard, readSessions } from '../storage/queries';
+import { countBoards, readBoard, readSessions } from '../storage/queries';
 import { countProtectingReferences } from '../storage/references';
 import { createSessionRemovals } from '../storage/session-content';
 import { getTimestamp, readProAccess } from './context';
@@ -30,8 +30,8 @@ const FREE_BOARD_COUNT = 1;
 const boardFieldsSchema = boardSnapshotSchema.shape({ notes: createTextSchema(MAX_LENGTHS.note) });
 
 /** Lets a screen open Pro before the user fills in a form that `createBoard` would refuse. */
-export function checkBoardAllowance(context: CommandContext): Promise<boolean> {
-  return context.database.runExclusive(() => readBoardAllowance(context));
+export function canCreateBoard(context: CommandContext): Promise<boolean> {
+  return context.database.runExclusive(() => readCanCreateBoard(context));
 }
 
 export function createBoard(
@@ -39,7 +39,7 @@ export function createBoard(
   fields: BoardFields,
 ): Promise<SaveBoardResult> {
   return context.database.runExclusive(async () => {
-    if (!(await readBoardAllowance(context))) return { kind: 'proRequired' };
+    if (!(await readCanCreateBoard(context))) return { kind: 'proRequired' };
     return saveBoard(context, fields, {
       id: context.services.createId(),
       cadOriginX: null,
@@ -99,8 +99,8 @@ async function readProtectedSessions(
   return protectedSessions;
 }
 
-async function readBoardAllowance(context: CommandContext): Promise<boolean> {
-  const boardCount = await context.database.getTable('boards').countMatching({});
+async function readCanCreateBoard(context: CommandContext): Promise<boolean> {
+  const boardCount = await countBoards(context.database);
   return boardCount < FREE_BOARD_COUNT || readProAccess(context);
 }
 

@@ -4,8 +4,8 @@ import type { SessionContent } from '../domain/types';
 import { readBaseline } from '../storage/baseline';
 import type { Baseline } from '../storage/baseline';
 import type { CommandContext } from './context';
-import { createYielder } from './cooperative';
 import { REPORT_FONT_SOURCES } from './export-fonts';
+import { createYielder } from './time-slicing';
 
 // This module pulls in the PDF libraries and fonts, so load it only with import().
 

@@ -1,16 +1,16 @@
 import { getDesignatorKey } from '../domain/designators';
 import { MAX_ACTIVE_POINT_COUNT } from '../domain/field-limits';
-import { findPointError, getNextOrder } from '../domain/point-changes';
+import { findPointError } from '../domain/point-definition';
+import { getNextOrder } from '../domain/point-order';
 import type { TestPoint } from '../domain/types';
 import { placePart, planFrame } from '../formats/import/placement';
 import type { PartPosition } from '../formats/import/placement';
 import { isWritten, planRows } from '../formats/import/plan-import';
 import type { ImportChoices } from '../formats/import/plan-import';
 import type { PointRow } from '../formats/import/point-table';
-import { readLockedPointIds } from '../storage/queries';
 import type { CommandContext } from './context';
-import { commitPointChanges, runOnBoard } from './points-commit';
-import type { NotFound } from './points-commit';
+import { commitPointEdits, runOnBoard } from './points-commit';
+import type { CommitEditsResult, LockedPolicy, NotFound } from './points-commit';
 
 export interface ImportRequest extends ImportChoices {
   /** The selected rows, in measuring order. */
@@ -20,10 +20,9 @@ export interface ImportRequest extends ImportChoices {
 }
 
 type ImportResult =
-  | { kind: 'ok' }
+  | CommitEditsResult
   | NotFound
   | { kind: 'tooManyPoints' }
-  | { kind: 'confirmationRequired'; lockedCount: number }
   /** `message` is shown to the user. */
   | { kind: 'invalid'; refDes: string; message: string };
 
@@ -35,9 +34,9 @@ export function importPoints(
   context: CommandContext,
   boardId: string,
   request: ImportRequest,
-  lockedPolicy: 'confirm' | 'replace',
+  lockedPolicy: LockedPolicy,
 ): Promise<ImportResult> {
-  const { database, services } = context;
+  const { services } = context;
   return runOnBoard(context, boardId, async ({ board, points }): Promise<ImportResult> => {
     const activePoints = points.filter(({ archived }) => !archived);
     const frame = planFrame(board, activePoints, request.parts, request.flipsBottomX);
@@ -53,17 +52,11 @@ export function importPoints(
     });
     const refusal = findInvalidEdit(edits);
     if (refusal) return refusal;
-    const lockedIds = await readLockedPointIds(database, boardId);
-    const lockedCount = edits.filter(({ id }) => lockedIds.has(id)).length;
-    if (lockedCount > 0 && lockedPolicy === 'confirm') {
-      return { kind: 'confirmationRequired', lockedCount };
-    }
 
     const placesPoints =
       frame && planned.some(({ row }) => placePart(row, frame, request.flipsBottomX));
     const framedBoard = placesPoints ? { ...board, ...frame } : board;
-    await commitPointChanges(context, { board: framedBoard, points }, { edits, lockedIds });
-    return { kind: 'ok' };
+    return commitPointEdits(context, { board: framedBoard, points }, edits, lockedPolicy);
   });
 }
 

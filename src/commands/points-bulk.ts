@@ -1,23 +1,19 @@
 import { applyBulkEdit } from '../domain/point-bulk-edit';
 import type { BulkEdit } from '../domain/point-bulk-edit';
-import { findPointError } from '../domain/point-changes';
-import type { PointError } from '../domain/point-changes';
+import { findPointError } from '../domain/point-definition';
+import type { PointError } from '../domain/point-definition';
 import type { TestPoint } from '../domain/types';
 import { readLockedPointIds } from '../storage/queries';
 import type { CommandContext } from './context';
-import { commitPointChanges, runOnBoard } from './points-commit';
-import type { NotFound } from './points-commit';
+import { commitPointChanges, commitPointEdits, runOnBoard } from './points-commit';
+import type { CommitEditsResult, LockedPolicy, NotFound } from './points-commit';
 
 export interface PointSelection {
   boardId: string;
   pointIds: readonly string[];
 }
 
-type EditPointsResult =
-  | { kind: 'ok' }
-  | { kind: 'invalid'; error: PointError }
-  | { kind: 'confirmationRequired'; lockedCount: number }
-  | NotFound;
+type EditPointsResult = CommitEditsResult | { kind: 'invalid'; error: PointError } | NotFound;
 
 /**
  * Applies `edit` to the selected active points, all or none. If it changes a locked point,
@@ -27,7 +23,7 @@ export function editPoints(
   context: CommandContext,
   { boardId, pointIds }: PointSelection,
   edit: BulkEdit,
-  lockedPolicy: 'confirm' | 'replace',
+  lockedPolicy: LockedPolicy,
 ): Promise<EditPointsResult> {
   return runOnBoard(context, boardId, async (boardPoints): Promise<EditPointsResult> => {
     const edits = selectPoints(boardPoints.points, pointIds)
@@ -38,13 +34,7 @@ export function editPoints(
       const error = findPointError(edited);
       if (error) return { kind: 'invalid', error };
     }
-    const lockedIds = await readLockedPointIds(context.database, boardId);
-    const lockedCount = edits.filter(({ id }) => lockedIds.has(id)).length;
-    if (lockedCount > 0 && lockedPolicy === 'confirm') {
-      return { kind: 'confirmationRequired', lockedCount };
-    }
-    await commitPointChanges(context, boardPoints, { edits, lockedIds });
-    return { kind: 'ok' };
+    return commitPointEdits(context, boardPoints, edits, lockedPolicy);
   });
 }
 

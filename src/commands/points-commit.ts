@@ -2,7 +2,7 @@ import { planPointEdits } from '../domain/point-changes';
 import type { Board, TestPoint } from '../domain/types';
 import { commitChanges } from '../storage/commit-changes';
 import { readDocument } from '../storage/documents';
-import { readBoard, readPoints } from '../storage/queries';
+import { readBoard, readLockedPointIds, readPoints } from '../storage/queries';
 import { getTimestamp } from './context';
 import type { CommandContext } from './context';
 
@@ -16,6 +16,12 @@ export interface NotFound {
   kind: 'notFound';
 }
 
+/** What an edit of a locked point does: write nothing and ask, or archive and replace the point. */
+export type LockedPolicy = 'confirm' | 'replace';
+
+export type CommitEditsResult =
+  { kind: 'ok' } | { kind: 'confirmationRequired'; lockedCount: number };
+
 interface PointChanges {
   edits: TestPoint[];
   /** Needed only if an edit changes the definition of a locked point. */
@@ -24,11 +30,11 @@ interface PointChanges {
 }
 
 /** Runs `task` in the command queue with the board's current points. */
-export function runOnBoard<Result>(
+export function runOnBoard<Value>(
   context: CommandContext,
   boardId: string,
-  task: (boardPoints: BoardPoints) => Promise<Result>,
-): Promise<Result | NotFound> {
+  task: (boardPoints: BoardPoints) => Promise<Value>,
+): Promise<Value | NotFound> {
   return context.database.runExclusive(async () => {
     const boardPoints = await readBoardPoints(context, boardId);
     return boardPoints ? task(boardPoints) : { kind: 'notFound' };
@@ -36,11 +42,11 @@ export function runOnBoard<Result>(
 }
 
 /** Runs `task` in the command queue with the stored point and its board's current points. */
-export function runOnPoint<Result>(
+export function runOnPoint<Value>(
   context: CommandContext,
   pointId: string,
-  task: (point: TestPoint, boardPoints: BoardPoints) => Promise<Result>,
-): Promise<Result | NotFound> {
+  task: (point: TestPoint, boardPoints: BoardPoints) => Promise<Value>,
+): Promise<Value | NotFound> {
   return context.database.runExclusive(async () => {
     const point = await readDocument(context.database, 'testPoints', pointId);
     const boardPoints = point && (await readBoardPoints(context, point.boardId));
@@ -62,6 +68,22 @@ export async function commitPointChanges(
     ]);
   }
   return put;
+}
+
+/** Commits `edits`, unless one is of a locked point and `lockedPolicy` is 'confirm'. */
+export async function commitPointEdits(
+  context: CommandContext,
+  boardPoints: BoardPoints,
+  edits: TestPoint[],
+  lockedPolicy: LockedPolicy,
+): Promise<CommitEditsResult> {
+  const lockedIds = await readLockedPointIds(context.database, boardPoints.board.id);
+  const lockedCount = edits.filter(({ id }) => lockedIds.has(id)).length;
+  if (lockedCount > 0 && lockedPolicy === 'confirm') {
+    return { kind: 'confirmationRequired', lockedCount };
+  }
+  await commitPointChanges(context, boardPoints, { edits, lockedIds });
+  return { kind: 'ok' };
 }
 
 async function readBoardPoints(

@@ -3,11 +3,10 @@ import { MAX_ACTIVE_POINT_COUNT } from '../domain/field-limits';
 import {
   findDesignatorError,
   findPointError,
-  getNextOrder,
   normalizeDefinition,
-  reorderPoints,
-} from '../domain/point-changes';
-import type { PointDefinition, PointError } from '../domain/point-changes';
+} from '../domain/point-definition';
+import type { PointDefinition, PointError } from '../domain/point-definition';
+import { getNextOrder, reorderPoints } from '../domain/point-order';
 import type { TestPoint } from '../domain/types';
 import { readLockedPointIds } from '../storage/queries';
 import type { CommandContext } from './context';

@@ -1,9 +1,10 @@
 import { computeChecksum, isSealed } from '../domain/checksum';
 import { planMerge } from '../domain/merge';
+import { scaleProgress } from '../domain/progress';
+import type { OnProgress, ReportProgress } from '../domain/progress';
 import type { SessionContent } from '../domain/types';
 import type { BackupContents } from '../formats/backup/backup-file';
-import { scaleProgress, splitIntoBatches } from '../formats/backup/batches';
-import type { ReportProgress } from '../formats/backup/batches';
+import { splitIntoBatches } from '../formats/backup/batches';
 import { readBackup } from '../formats/backup/read-backup';
 import type { BackupReadResult } from '../formats/backup/read-backup';
 import type { PickedFile } from '../services/file-service';
@@ -13,8 +14,7 @@ import type { Change } from '../storage/commit-changes';
 import type { Database } from '../storage/database';
 import { createSessionChanges, readSessionContent } from '../storage/session-content';
 import type { CommandContext } from './context';
-import { createProgressReporter } from './cooperative';
-import type { OnProgress } from './cooperative';
+import { createProgressReporter } from './time-slicing';
 
 export interface RecordCounts {
   boardCount: number;

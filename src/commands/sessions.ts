@@ -4,15 +4,16 @@ import type { FieldError } from '../domain/field-errors';
 import { sessionDetailsSchema } from '../domain/record-schemas';
 import {
   createDefaultTitle,
-  isArchivable,
+  isFinished,
   isAwaitingAdoption,
   isEditableDraft,
 } from '../domain/session-states';
+import { createBoardSnapshot } from '../domain/snapshot-update';
 import { normalizeText } from '../domain/text';
 import type { Board, Session, SessionDetails, SessionHeader } from '../domain/types';
 import { commitChanges } from '../storage/commit-changes';
-import { readDocument, readDocuments } from '../storage/documents';
-import { readActivePoints, readBoard, readSessions } from '../storage/queries';
+import { readDocument } from '../storage/documents';
+import { readActivePoints, readBaselineHeaders, readBoard, readSessions } from '../storage/queries';
 import { countProtectingReferences } from '../storage/references';
 import {
   createHeaderChange,
@@ -38,8 +39,7 @@ export function startSession(
     if (!board) return { kind: 'notFound' };
     const pointSnapshot = await readActivePoints(database, boardId);
     if (pointSnapshot.length === 0) return { kind: 'noPoints' };
-    const { name, revisionLabel, outlineWidth, outlineHeight } = board;
-    const boardSnapshot = { name, revisionLabel, outlineWidth, outlineHeight };
+    const boardSnapshot = createBoardSnapshot(board);
     return createDraft(context, board, { boardSnapshot, pointSnapshot, sourceSessionId: null });
   });
 }
@@ -101,7 +101,7 @@ export function archiveSession(
   sessionId: string,
 ): Promise<TransitionResult> {
   return updateHeader(context, sessionId, (session) =>
-    isArchivable(session) ? { state: 'archived', prevState: session.state } : null,
+    isFinished(session) ? { state: 'archived', prevState: session.state } : null,
   );
 }
 
@@ -135,10 +135,7 @@ export function adoptSession(
       adoptedAt: getTimestamp(context),
     };
     const checksum = computeChecksum({ session, readings }, database.createSha256);
-    const previousBaselines = await readDocuments(database, 'sessions', {
-      boardId: session.boardId,
-      isBaseline: true,
-    });
+    const previousBaselines = await readBaselineHeaders(database, session.boardId);
     await commitChanges(database, [
       {
         collection: 'sessions',

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { StatusMark } from '../domain/status-labels';
 import type { ColorName } from '../theme/colors';
 import { useLayout } from '../theme/use-layout';
 import { createThemedStyles } from '../theme/use-theme';
 import { StatusIcon } from './StatusIcon';
-import type { StatusMark } from './StatusIcon';
 import { Text } from './Text';
 
 interface CountTile {

@@ -2,25 +2,14 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import type { Status } from '../domain/measured-points';
+import type { StatusMark } from '../domain/status-labels';
 import type { Colors } from '../theme/colors';
 import { useColors } from '../theme/use-theme';
-
-/** 'noFailures' is the grey mark beside a fail count of zero. */
-export type StatusMark = Status | 'noFailures';
 
 interface StatusIconProps {
   status: StatusMark;
   size?: number;
 }
-
-export const STATUS_LABELS: Record<Status, string> = {
-  pass: 'Pass',
-  fail: 'Fail',
-  missing: 'Missing',
-  skipped: 'Skipped',
-  recorded: 'Recorded',
-};
 
 const CROSS_PATH = 'M6 6l6 6M12 6l-6 6';
 

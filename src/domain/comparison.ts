@@ -6,22 +6,26 @@ import { matchPoints } from './point-matching';
 import type { Limits, Result, SessionContent } from './types';
 import { convertValue } from './units';
 
-export type ComparisonCategory =
+/** In the order in which screens and reports list them. */
+export const COMPARISON_CATEGORIES = [
   /** Passed in the baseline and fails now. */
-  | 'regression'
+  'regression',
   /** Fails now; the baseline has no verdict. */
-  | 'newFailure'
-  | 'stillFailing'
+  'newFailure',
+  'stillFailing',
   /** Failed in the baseline and passes now. */
-  | 'fixed'
-  | 'stillPassing'
+  'fixed',
+  'stillPassing',
   /** Both sides have a reading, and at least one has no limits. */
-  | 'recorded'
+  'recorded',
   /** At least one side has no reading. */
-  | 'notCompared'
-  | 'added';
+  'notCompared',
+  'added',
+] as const;
 
-export interface Difference {
+export type ComparisonCategory = (typeof COMPARISON_CATEGORIES)[number];
+
+interface Difference {
   /** Current minus baseline, in the current point's unit. */
   absolute: Big;
   /** Relative to |baseline|; null when the baseline is 0. */

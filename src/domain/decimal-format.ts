@@ -11,8 +11,15 @@ export function formatDecimal(value: number | Big, minFractionDigits = 0): strin
   if (decimal.e < MIN_PLAIN_EXPONENT || decimal.e > MAX_PLAIN_EXPONENT) {
     return decimal.toExponential();
   }
-  const fractionDigitCount = decimal.c.length - decimal.e - 1;
-  return decimal.toFixed(Math.max(0, fractionDigitCount, minFractionDigits));
+  return decimal.toFixed(Math.max(countFractionDigits(decimal), minFractionDigits));
+}
+
+export function formatOptionalDecimal(value: number | null): string {
+  return value === null ? '' : formatDecimal(value);
+}
+
+export function countFractionDigits({ c: digits, e: exponent }: Big): number {
+  return Math.max(0, digits.length - exponent - 1);
 }
 
 export function appendUnit(numberText: string, unit: string): string {

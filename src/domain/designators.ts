@@ -21,3 +21,11 @@ export function sortPoints(points: readonly TestPoint[]): TestPoint[] {
     (left, right) => left.order - right.order || compareDesignators(left.refDes, right.refDes),
   );
 }
+
+/** Returns the TP designator after the highest one among `points`. */
+export function proposeDesignator(points: readonly Pick<TestPoint, 'refDes'>[]): string {
+  const numbers = points.map(({ refDes }) =>
+    Number(/^TP(\d{1,15})$/.exec(getDesignatorKey(refDes))?.[1] ?? 0),
+  );
+  return `TP${numbers.reduce((highest, number) => Math.max(highest, number), 0) + 1}`;
+}

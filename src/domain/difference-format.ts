@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import { formatDecimal } from './decimal-format';
+import type { ComparedPoint } from './comparison';
+import { appendUnit, formatDecimal } from './decimal-format';
 
 /** Returns "+0.159", "-0.022" or "0", unrounded. */
 export function formatAbsoluteDifference(absolute: Big): string {
@@ -19,4 +20,16 @@ export function formatPercentDifference(percent: number): string {
 /** Returns "0.96×". */
 export function formatShift(normalizedDifference: number): string {
   return `${formatDecimal(Big(normalizedDifference).round(2), 2)}×`;
+}
+
+/** Returns "+0.159 V", or '' without a difference. */
+export function formatAbsoluteChange({ current, difference }: ComparedPoint): string {
+  if (!difference) return '';
+  return appendUnit(formatAbsoluteDifference(difference.absolute), current.point.unit);
+}
+
+/** Returns "+4.8%", or '' without a difference or against a baseline of 0. */
+export function formatPercentChange({ difference }: ComparedPoint): string {
+  const percent = difference?.percent ?? null;
+  return percent === null ? '' : `${formatPercentDifference(percent)}%`;
 }

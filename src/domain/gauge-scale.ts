@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import { formatDecimal } from './decimal-format';
+import { countFractionDigits, formatDecimal } from './decimal-format';
 import { getBounds } from './limits';
 import type { Bounds } from './limits';
-import type { Limits } from './types';
+import type { Limits, Measurement } from './types';
 
 /** Positions are fractions of the gauge's width. Those outside 0 to 1 are off scale. */
 export interface GaugeScale {
@@ -25,6 +25,9 @@ const WINDOW_START = 0.2;
 const WINDOW_WIDTH = 0.6;
 /** Without a limit span, the window covers ±10 % of its centre. */
 const CENTERED_SPAN_RATIO = '0.2';
+/** Three labels fit side by side when none is longer than this, and their ticks are not closer. */
+const MAX_LABEL_LENGTH = 5;
+const MIN_LABEL_SPACING = 0.2;
 
 /** Returns null for a record-only point that has neither a nominal nor a baseline value. */
 export function createGaugeScale(limits: Limits, baselineValue: number | null): GaugeScale | null {
@@ -45,7 +48,7 @@ export function createGaugeScale(limits: Limits, baselineValue: number | null): 
   const tickValues = [min, nominal, max]
     .filter((value) => value !== null)
     .filter((value, index, values) => values.findIndex((other) => other.eq(value)) === index);
-  const fractionDigitCount = Math.max(0, ...tickValues.map(({ c, e }) => c.length - e - 1));
+  const fractionDigitCount = Math.max(0, ...tickValues.map(countFractionDigits));
   const origin = nominal ?? (min && max ? null : (min ?? max));
   return {
     band:
@@ -87,4 +90,21 @@ function getOneSidedSpan(limit: Big, nominal: Big | null): Big {
 function centerWindow(center: Big): ValueWindow {
   const span = center.eq(0) ? Big(1) : center.abs().times(CENTERED_SPAN_RATIO);
   return { start: center.minus(span.times('0.5')), span };
+}
+
+/** Returns Infinity for OL, and null without a value. */
+export function getReadingPosition(scale: GaugeScale, measurement?: Measurement): number | null {
+  if (measurement?.overRange) return Infinity;
+  const value = measurement?.value ?? null;
+  return value === null ? null : scale.getPosition(value);
+}
+
+/** Leaves out the nominal when its label would collide with those of the limits. */
+export function listLabelledTicks(ticks: GaugeScale['ticks']): GaugeScale['ticks'] {
+  const canShowAll = ticks.every(
+    ({ label, position }, index) =>
+      label.length <= MAX_LABEL_LENGTH &&
+      position - (ticks[index - 1]?.position ?? -1) > MIN_LABEL_SPACING,
+  );
+  return canShowAll || ticks.length < 3 ? ticks : ticks.filter((_, index) => index !== 1);
 }

@@ -1,5 +1,7 @@
 import Big from 'big.js';
+import type { FieldError } from './field-errors';
 import { MAX_PERCENT_TOLERANCE } from './field-limits';
+import { normalizeText } from './text';
 import type { Limits, Measurement, Result } from './types';
 import { parseUnit } from './units';
 
@@ -39,11 +41,10 @@ function evaluateOverRange({ tolType, maxValue, unit }: Limits): Result {
   return expectsOpenCircuit ? 'pass' : 'fail';
 }
 
-export interface LimitsError {
-  field: 'nominal' | 'tolValue' | 'minValue' | 'maxValue';
-  /** Shown to the user. */
-  message: string;
-}
+export const LIMIT_NUMBER_FIELDS = ['nominal', 'tolValue', 'minValue', 'maxValue'] as const;
+export type LimitNumberField = (typeof LIMIT_NUMBER_FIELDS)[number];
+
+type LimitsError = FieldError<Pick<Limits, LimitNumberField>>;
 
 /** Returns the first rule that `limits` breaks, or null. */
 export function findLimitsError(limits: Limits): LimitsError | null {
@@ -72,4 +73,23 @@ function findToleranceError({ tolType, nominal, tolValue }: Limits): LimitsError
     return { field: 'tolValue', message: 'A percentage of 0 is 0. Use ± value or min / max.' };
   }
   return null;
+}
+
+/** Sets the fields that `tolType` does not use to null. */
+export function normalizeLimits({
+  unit,
+  tolType,
+  nominal,
+  tolValue,
+  minValue,
+  maxValue,
+}: Limits): Limits {
+  return {
+    unit: normalizeText(unit),
+    tolType,
+    nominal,
+    tolValue: tolType === 'abs' || tolType === 'pct' ? tolValue : null,
+    minValue: tolType === 'range' ? minValue : null,
+    maxValue: tolType === 'range' ? maxValue : null,
+  };
 }

@@ -30,9 +30,9 @@ export function planMerge(
 
   const boards = incoming.boards.filter(({ id }) => !boardIds.has(id));
   const newPoints = incoming.testPoints.filter(({ id }) => !pointIds.has(id));
-  const displacedIds = findDisplacedPointIds(device.testPoints, newPoints);
+  const archivedIds = findPointIdsToArchive(device.testPoints, newPoints);
   const testPoints = newPoints.map((point) =>
-    displacedIds.has(point.id) ? { ...point, archived: true } : point,
+    archivedIds.has(point.id) ? { ...point, archived: true } : point,
   );
   const sessions = incoming.sessions
     .filter(({ session }) => !sessionIds.has(session.id))
@@ -48,28 +48,30 @@ export function planMerge(
       testPoints: incoming.testPoints.filter(({ id }) => pointIds.has(id)),
       sessions: incoming.sessions.filter(({ session }) => sessionIds.has(session.id)),
     },
-    archivedPointCount: displacedIds.size,
+    archivedPointCount: archivedIds.size,
   };
 }
 
 /** On a board that fills up, the points that are earlier in measuring order stay active. */
-function findDisplacedPointIds(devicePoints: TestPoint[], newPoints: TestPoint[]): Set<string> {
+function findPointIdsToArchive(devicePoints: TestPoint[], newPoints: TestPoint[]): Set<string> {
   const keysByBoardId = new Map<string, Set<string>>();
   for (const { boardId, refDes } of devicePoints.filter(({ archived }) => !archived)) {
     const keys = keysByBoardId.get(boardId) ?? new Set<string>();
     keysByBoardId.set(boardId, keys.add(getDesignatorKey(refDes)));
   }
 
-  const displacedIds = new Set<string>();
+  const archivedIds = new Set<string>();
   for (const [boardId, keys] of keysByBoardId) {
-    const arrivals = newPoints.filter((point) => point.boardId === boardId && !point.archived);
-    for (const { id, refDes } of sortPoints(arrivals)) {
+    const incomingPoints = newPoints.filter(
+      (point) => point.boardId === boardId && !point.archived,
+    );
+    for (const { id, refDes } of sortPoints(incomingPoints)) {
       const key = getDesignatorKey(refDes);
-      if (keys.has(key) || keys.size >= MAX_ACTIVE_POINT_COUNT) displacedIds.add(id);
+      if (keys.has(key) || keys.size >= MAX_ACTIVE_POINT_COUNT) archivedIds.add(id);
       else keys.add(key);
     }
   }
-  return displacedIds;
+  return archivedIds;
 }
 
 function collectIds(records: { id: string }[]): Set<string> {

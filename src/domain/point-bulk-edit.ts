@@ -1,4 +1,5 @@
-import { LIMIT_NUMBER_FIELDS, isSameDefinition, normalizeLimits } from './point-changes';
+import { LIMIT_NUMBER_FIELDS, normalizeLimits } from './limits';
+import { isSameDefinition } from './point-definition';
 import { parseNetVoltage } from './point-net-name';
 import { normalizeText } from './text';
 import type { Limits, Side, TestPoint } from './types';

@@ -1,5 +1,5 @@
 import { formatDecimal } from './decimal-format';
-import { MAX_LENGTHS } from './field-limits';
+import { describeMaxLength, MAX_LENGTHS } from './field-limits';
 import { getPrefixExponent, parseUnit } from './units';
 
 export type DecimalSeparator = '.' | ',';
@@ -45,7 +45,7 @@ export function parseQuantity(
   if (input === '') return { kind: 'empty' };
   if (OVER_RANGE_PATTERN.test(input)) return { kind: 'overRange' };
   if (input.length > MAX_LENGTHS.enteredText) {
-    return createInvalid(`Use at most ${MAX_LENGTHS.enteredText} characters.`);
+    return createInvalid(describeMaxLength(MAX_LENGTHS.enteredText));
   }
 
   const parts = splitNumber(input);

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { formatDecimal } from './decimal-format';
-import { MAX_LENGTHS } from './field-limits';
+import { describeMaxLength, MAX_LENGTHS } from './field-limits';
 import { evaluateReading } from './limits';
 import type { MeasuredPoint } from './measured-points';
 import { MAX_SIGNIFICANT_DIGITS, parseQuantity } from './quantity';
@@ -56,7 +56,7 @@ export function isSameEntry(left: ReadingEntry, right: ReadingEntry): boolean {
 /** Returns a message for the user, or null when `note` can be stored. */
 export function findNoteError(note: string): string | null {
   const isTooLong = normalizeText(note).length > MAX_LENGTHS.note;
-  return isTooLong ? `Use at most ${MAX_LENGTHS.note} characters.` : null;
+  return isTooLong ? describeMaxLength(MAX_LENGTHS.note) : null;
 }
 
 /** Returns the reading that replaces the one in `previous`, with its result computed. */

@@ -4,8 +4,7 @@ import type { Result, TestPoint } from './types';
 
 export type ReadingFilter = 'all' | 'failed' | 'missing';
 
-const FILTER_RESULTS: Record<ReadingFilter, Result | null> = {
-  all: null,
+const FILTER_RESULTS: Record<'failed' | 'missing', Result> = {
   failed: 'fail',
   missing: 'missing',
 };

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { appendUnit, formatDecimal } from './decimal-format';
 import { getBounds } from './limits';
+import type { MeasuredPoint } from './measured-points';
 import { parseQuantity } from './quantity';
 import type { Limits, Measurement, Reading } from './types';
 
@@ -34,6 +35,15 @@ export function formatReadingValue(
   return parsed.kind === 'value' && parsed.value === reading.value
     ? parsed.decimalText
     : formatDecimal(reading.value);
+}
+
+/** Returns "3.471 V", "OL", or '' without a value. With `shownUnit` '' it omits the unit. */
+export function formatValueWithUnit(
+  { point, reading }: MeasuredPoint,
+  shownUnit = point.unit,
+): string {
+  const valueText = formatReadingValue(reading, point.unit);
+  return typeof reading?.value === 'number' ? appendUnit(valueText, shownUnit) : valueText;
 }
 
 /** Returns the distance to the nearest limit, such as "0.006 V above max", or '' without one. */

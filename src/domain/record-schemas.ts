@@ -1,6 +1,6 @@
 import { boolean, number, object, string } from 'yup';
 import type { NumberSchema, ObjectSchema, StringSchema } from 'yup';
-import { MAX_LENGTHS, MAX_OUTLINE_MM, MIN_OUTLINE_MM } from './field-limits';
+import { describeMaxLength, MAX_LENGTHS, MAX_OUTLINE_MM, MIN_OUTLINE_MM } from './field-limits';
 import type {
   Board,
   BoardSnapshot,
@@ -14,7 +14,7 @@ import type {
 // Validate with `{ strict: true }`. Custom messages are shown to the user.
 
 export function createTextSchema(maxLength: number): StringSchema<string> {
-  return string().defined().max(maxLength, `Use at most ${maxLength} characters.`);
+  return string().defined().max(maxLength, describeMaxLength(maxLength));
 }
 
 function createRequiredTextSchema(label: string, maxLength: number): StringSchema<string> {

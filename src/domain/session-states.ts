@@ -12,7 +12,8 @@ export function isAwaitingAdoption(session: SessionHeader): boolean {
   return session.state === 'completed' && !isSealed(session);
 }
 
-export function isArchivable(
+/** Such a session can be archived. */
+export function isFinished(
   session: SessionHeader,
 ): session is SessionHeader & { state: 'completed' | 'adopted' } {
   return session.state === 'completed' || session.state === 'adopted';

@@ -45,6 +45,11 @@ const POINT_FIELDS: PointField[] = [
 ];
 const BOARD_FIELDS = ['name', 'revisionLabel', 'outlineWidth', 'outlineHeight'] as const;
 
+export function createBoardSnapshot(board: BoardSnapshot): BoardSnapshot {
+  const { name, revisionLabel, outlineWidth, outlineHeight } = board;
+  return { name, revisionLabel, outlineWidth, outlineHeight };
+}
+
 /** Returns null when the draft is up to date, or when the board has no active points to offer. */
 export function planSnapshotUpdate(
   draft: SessionContent,
@@ -62,8 +67,7 @@ export function planSnapshotUpdate(
   const matchedPoints = new Set(matches.values());
   const keptPairs = pairs.filter(({ after }) => after.reading);
   const keptPointIds = new Set(keptPairs.map(({ before }) => before.point.id));
-  const { name, revisionLabel, outlineWidth, outlineHeight } = board;
-  const boardSnapshot = { name, revisionLabel, outlineWidth, outlineHeight };
+  const boardSnapshot = createBoardSnapshot(board);
 
   const update: SnapshotUpdate = {
     added: pointSnapshot.filter((point) => !matchedPoints.has(point)),

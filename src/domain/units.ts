@@ -66,3 +66,7 @@ export function convertValue(value: number, fromUnit: string, toUnit: string): n
     .toNumber();
   return Number.isFinite(converted) ? converted : null;
 }
+
+export function areUnitsConvertible(firstUnit: string, secondUnit: string): boolean {
+  return convertValue(1, firstUnit, secondUnit) !== null;
+}

@@ -1,7 +1,9 @@
 import { sortById } from '../domain/checksum';
+import type { YieldIfDue } from '../domain/progress';
 import type { Board, Session, SessionHeader, TestPoint } from '../domain/types';
 import type { Database } from './database';
 import { readDocument, readDocuments } from './documents';
+import { countBoards } from './queries';
 import { readSettings } from './settings';
 
 export interface DeviceOverview {
@@ -18,22 +20,22 @@ export interface DeviceRecords {
 
 export async function readDeviceOverview(database: Database): Promise<DeviceOverview> {
   return {
-    boardCount: await database.getTable('boards').countMatching({}),
+    boardCount: await countBoards(database),
     sessionCount: await database.getTable('sessions').countMatching({}),
     lastBackupAt: (await readSettings(database)).lastBackupAt,
   };
 }
 
-/** Reads everything but snapshots and readings, a board at a time with `pause` between boards. */
+/** Reads everything but snapshots and readings, and awaits `yieldIfDue` after each board. */
 export async function readDeviceRecords(
   database: Database,
-  pause: () => Promise<void>,
+  yieldIfDue: YieldIfDue,
 ): Promise<DeviceRecords> {
   const boards = sortById(await readDocuments(database, 'boards'));
   const pointLists: TestPoint[][] = [];
   for (const { id } of boards) {
     pointLists.push(await readDocuments(database, 'testPoints', { boardId: id }));
-    await pause();
+    await yieldIfDue();
   }
   const listItems = sortById(await readDocuments(database, 'sessions'));
   const sessions = listItems.map(({ summary, ...header }) => header);

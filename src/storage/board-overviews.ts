@@ -4,6 +4,7 @@ import type { Board } from '../domain/types';
 import type { Database } from './database';
 import type { FieldValues } from './document-table';
 import { readDocuments } from './documents';
+import { countActivePoints, countSessions } from './queries';
 
 export interface BoardOverview {
   board: Board;
@@ -24,8 +25,8 @@ export async function readBoardOverviews(database: Database): Promise<BoardOverv
     const editedAt = latestSession?.summary.editedAt ?? '';
     overviews.push({
       board,
-      pointCount: await database.getTable('testPoints').countMatching({ boardId, archived: false }),
-      sessionCount: await database.getTable('sessions').countMatching({ boardId }),
+      pointCount: await countActivePoints(database, boardId),
+      sessionCount: await countSessions(database, boardId),
       latestSession,
       updatedAt: editedAt > board.updatedAt ? editedAt : board.updatedAt,
     });

@@ -35,7 +35,7 @@ export class Database {
    * Runs `task` after all earlier tasks, so its reads and its commit see one consistent state.
    * `task` must not call `runExclusive` or a command: it would wait for itself.
    */
-  runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+  runExclusive<Value>(task: () => Promise<Value>): Promise<Value> {
     return this.queue.runTask(task);
   }
 

@@ -40,3 +40,23 @@ export async function readLockedPointIds(
   }
   return lockedIds;
 }
+
+/** Returns the headers that are marked as the board's baseline: none or one. */
+export function readBaselineHeaders(
+  database: Database,
+  boardId: string,
+): Promise<SessionListItem[]> {
+  return readDocuments(database, 'sessions', { boardId, isBaseline: true });
+}
+
+export function countBoards(database: Database): Promise<number> {
+  return database.getTable('boards').countMatching({});
+}
+
+export function countActivePoints(database: Database, boardId: string): Promise<number> {
+  return database.getTable('testPoints').countMatching({ boardId, archived: false });
+}
+
+export function countSessions(database: Database, boardId: string): Promise<number> {
+  return database.getTable('sessions').countMatching({ boardId });
+}

@@ -1,5 +1,6 @@
 import { computeChecksum, isSealed } from '../domain/checksum';
 import { boardSnapshotSchema, readingSchema, testPointSchema } from '../domain/record-schemas';
+import { isEditableDraft } from '../domain/session-states';
 import { summarizeSession } from '../domain/session-summary';
 import type { BoardSnapshot, SessionContent, SessionHeader } from '../domain/types';
 import type { Change } from './commit-changes';
@@ -8,7 +9,7 @@ import { readDocument } from './documents';
 import type { Documents } from './schemas';
 
 /** 'failed': a part is missing or malformed, or a sealed session does not match its checksum. */
-export type Integrity = 'unsealed' | 'verified' | 'failed';
+type Integrity = 'unsealed' | 'verified' | 'failed';
 
 export interface CheckedSession extends SessionContent {
   integrity: Integrity;
@@ -40,7 +41,12 @@ export async function readSessionContent(
       return { ...content, integrity: 'verified' };
     }
   }
-  return salvageSession(header, boardSnapshot, pointSnapshot, readings);
+  return filterValidParts(header, boardSnapshot, pointSnapshot, readings);
+}
+
+/** Writing to a damaged draft would replace its stored rows with only the valid parts. */
+export function acceptsReadings({ session, integrity }: CheckedSession): boolean {
+  return isEditableDraft(session) && integrity !== 'failed';
 }
 
 /** Neither loads the readings nor verifies. A malformed snapshot gives the ids that it still has. */
@@ -76,7 +82,7 @@ function isRecordArray<Item>(items: Item[] | undefined): items is Item[] {
 }
 
 /** Keeps only the well-formed parts, so that screens can show a failed session. */
-function salvageSession(
+function filterValidParts(
   header: SessionHeader,
   boardSnapshot: BoardSnapshot | undefined,
   pointSnapshot: unknown,

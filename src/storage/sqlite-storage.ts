@@ -89,7 +89,7 @@ class SqliteStorageInstance<Doc> implements RxStorageInstance<Doc, object, objec
     return documents.filter((document) => withDeleted || !document._deleted);
   }
 
-  /** Scans the table. Only RxDB's own bookkeeping calls it; `queries.ts` uses the SQL indexes. */
+  /** Scans the table, for RxDB's bookkeeping. `DocumentTable.selectMatching` uses the indexes. */
   async query({ query }: PreparedQuery<Doc>): Promise<RxStorageQueryResult<Doc>> {
     const documents = (await this.internals.selectAll())
       .filter(getQueryMatcher(this.schema, query))

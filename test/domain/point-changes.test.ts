@@ -1,4 +1,6 @@
-import { findPointError, planPointEdits, proposeDesignator } from '../../src/domain/point-changes';
+import { proposeDesignator } from '../../src/domain/designators';
+import { planPointEdits } from '../../src/domain/point-changes';
+import { findPointError } from '../../src/domain/point-definition';
 import type { TestPoint } from '../../src/domain/types';
 import { buildPoint } from '../support/builders';
 

@@ -1,6 +1,7 @@
 import { computeChecksum } from '../../src/domain/checksum';
 import { evaluateReading } from '../../src/domain/limits';
 import { parseQuantity } from '../../src/domain/quantity';
+import { createBoardSnapshot } from '../../src/domain/snapshot-update';
 import type { Board, Reading, Session, SessionContent, TestPoint } from '../../src/domain/types';
 import { createSha256 } from './test-device';
 
@@ -72,7 +73,6 @@ export function buildSession(
   entries: string[] = [],
   overrides: Partial<Session> = {},
 ): SessionContent {
-  const { name, revisionLabel, outlineWidth, outlineHeight } = buildBoard();
   const isDraft = (overrides.state ?? 'draft') === 'draft';
   const session: Session = {
     id: createId(),
@@ -90,7 +90,7 @@ export function buildSession(
     completedAt: isDraft ? null : TIME,
     adoptedAt: null,
     checksum: null,
-    boardSnapshot: { name, revisionLabel, outlineWidth, outlineHeight },
+    boardSnapshot: createBoardSnapshot(buildBoard()),
     pointSnapshot: points,
     ...overrides,
   };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { SIDE_LABELS } from '../../domain/board-format';
 import type { Side } from '../../domain/types';
 import { SegmentedControl } from '../SegmentedControl';
 
@@ -14,8 +15,8 @@ export function SideSelector({ points, side, onChange }: SideSelectorProps): Rea
   return (
     <SegmentedControl
       segments={[
-        { value: 'top', label: 'Top', count: topCount },
-        { value: 'bottom', label: 'Bottom', count: points.length - topCount },
+        { value: 'top', label: SIDE_LABELS.top, count: topCount },
+        { value: 'bottom', label: SIDE_LABELS.bottom, count: points.length - topCount },
       ]}
       width="content"
       style={styles.control}

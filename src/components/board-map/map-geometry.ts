@@ -1,4 +1,4 @@
-'worklet';
+import { POSITION_DIGIT_COUNT } from '../../domain/field-limits';
 // Every function in a 'worklet' file runs on the UI thread too. Worklets are not hoisted, so each
 // is declared before its first use.
 //
@@ -51,7 +51,7 @@ const MAX_SCALE = 90;
 const MIN_ZOOM_LIMIT = 4;
 /** How far a zoomed board pans past its edge, so that a dot on the edge shows whole. */
 const OVERSCROLL = 20;
-const POSITION_PRECISION = 1e5;
+const POSITION_PRECISION = 10 ** POSITION_DIGIT_COUNT;
 
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { createGaugeScale, getReadingPosition, listLabelledTicks } from '../../domain/gauge-scale';
+import type { GaugeScale } from '../../domain/gauge-scale';
 import type { Limits, Measurement, Result } from '../../domain/types';
 import type { ColorName } from '../../theme/colors';
 import { createThemedStyles, useColors } from '../../theme/use-theme';
+import { clamp } from '../board-map/map-geometry';
 import { Text } from '../Text';
 import { BASELINE_MARK_SIZE, BaselineMark } from './BaselineMark';
-import { createGaugeScale } from './gauge-scale';
-import type { GaugeScale } from './gauge-scale';
 
 interface ToleranceGaugeProps {
   limits: Limits;
@@ -49,7 +50,7 @@ export function ToleranceGauge({
       <View style={styles.plot}>
         <View style={styles.axis} />
         {scale?.band && (
-          <View style={[styles.bar, spanBetween(scale.band.start, scale.band.end)]} />
+          <View style={[styles.bar, createSpanStyle(scale.band.start, scale.band.end)]} />
         )}
         {scale && position !== null && (
           <ReadingMarker origin={scale.origin} position={position} result={result} size={size} />
@@ -68,12 +69,6 @@ export function ToleranceGauge({
   );
 }
 
-function getReadingPosition(scale: GaugeScale, measurement?: Measurement): number | null {
-  if (measurement?.overRange) return Infinity;
-  const value = measurement?.value ?? null;
-  return value === null ? null : scale.getPosition(value);
-}
-
 interface ReadingMarkerProps extends Required<Pick<ToleranceGaugeProps, 'result' | 'size'>> {
   origin: number;
   position: number;
@@ -83,7 +78,7 @@ function ReadingMarker({ origin, position, result, size }: ReadingMarkerProps): 
   const styles = useStyles();
   const color = useColors()[RESULT_COLORS[result]];
   const isMotionReduced = useReducedMotion();
-  const barStyle = [styles.bar, spanBetween(origin, position), { backgroundColor: color }];
+  const barStyle = [styles.bar, createSpanStyle(origin, position), { backgroundColor: color }];
   if (position < 0 || position > 1) {
     const isAbove = position > 1;
     return (
@@ -111,19 +106,12 @@ function ReadingMarker({ origin, position, result, size }: ReadingMarkerProps): 
   );
 }
 
-/** Five-character labels fit side by side. Longer ones leave out the nominal's label. */
-const MAX_CROWDED_LABEL_LENGTH = 5;
-
 function TickLabels({ ticks }: Pick<GaugeScale, 'ticks'>): ReactElement {
   const styles = useStyles();
-  const canShowAll =
-    ticks.every(({ label }) => label.length <= MAX_CROWDED_LABEL_LENGTH) &&
-    ticks.every(({ position }, index) => position - (ticks[index - 1]?.position ?? -1) > 0.2);
-  const shownTicks =
-    canShowAll || ticks.length < 3 ? ticks : ticks.filter((_, index) => index !== 1);
+
   return (
     <View style={styles.labels}>
-      {shownTicks.map((tick) => (
+      {listLabelledTicks(ticks).map((tick) => (
         <Text
           key={tick.label}
           variant="signalSmall"
@@ -140,10 +128,10 @@ function TickLabels({ ticks }: Pick<GaugeScale, 'ticks'>): ReactElement {
 }
 
 function toPercent(position: number): `${number}%` {
-  return `${Math.round(Math.min(1, Math.max(0, position)) * 1000) / 10}%`;
+  return `${Math.round(clamp(position, 0, 1) * 1000) / 10}%`;
 }
 
-function spanBetween(first: number, second: number): ViewStyle {
+function createSpanStyle(first: number, second: number): ViewStyle {
   return {
     left: toPercent(Math.min(first, second)),
     right: toPercent(1 - Math.max(first, second)),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import { formatReadingValue } from '../../domain/reading-format';
+import { STATUS_LABELS } from '../../domain/status-labels';
 import { createThemedStyles } from '../../theme/use-theme';
 import { Text } from '../Text';
 import { BaselineMark } from './BaselineMark';
@@ -36,7 +37,7 @@ export function ValueCell(props: ValueCellProps): ReactElement {
     return (
       <View style={[cellStyle, styles.centered]}>
         <Text variant="detail" color="textTertiary">
-          {reading?.skipped ? 'Skipped' : 'Missing'}
+          {reading?.skipped ? STATUS_LABELS.skipped : STATUS_LABELS.missing}
         </Text>
       </View>
     );

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import type { OnProgress } from '../../commands/cooperative';
+import type { OnProgress } from '../../domain/progress';
 import { useCommandContext } from '../shell/app-context';
 
 export type TaskKind = 'backup' | 'check' | 'restore';
@@ -10,10 +10,10 @@ export interface RunningTask {
   percent: number;
 }
 
-export type RunTask = <Result>(
+export type RunTask = <Value>(
   kind: TaskKind,
-  work: (onProgress: OnProgress) => Promise<Result>,
-) => Promise<Result>;
+  work: (onProgress: OnProgress) => Promise<Value>,
+) => Promise<Value>;
 
 /** Tracks the progress of a long command. While it runs, the screen stays open and lit. */
 export function useLongTask(): { task: RunningTask | null; runTask: RunTask } {

@@ -16,7 +16,7 @@ import { parseQuantity } from '../../domain/quantity';
 import type { DecimalSeparator } from '../../domain/quantity';
 import type { Board, Outline } from '../../domain/types';
 import type { Database } from '../../storage/database';
-import { readActivePoints, readBoard } from '../../storage/queries';
+import { countSessions, readActivePoints, readBoard } from '../../storage/queries';
 import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { useRequirePro } from '../pro/use-pro';
@@ -60,7 +60,7 @@ async function readEditorData(
   return {
     board,
     dots: createPointDots(await readActivePoints(database, boardId)),
-    sessionCount: await database.getTable('sessions').countMatching({ boardId }),
+    sessionCount: await countSessions(database, boardId),
   };
 }
 

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { checkBoardAllowance } from '../../commands/boards';
+import { canCreateBoard } from '../../commands/boards';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { DatabaseBackupIcon, InfoIcon, PlusIcon } from '../../components/icons';
@@ -37,7 +37,7 @@ function BoardList({ overviews, drafts }: BoardListData): ReactElement {
 
   function openNewBoard(): void {
     runAction('The board editor couldn’t be opened', async () => {
-      if ((await checkBoardAllowance(context)) || (await requirePro())) {
+      if ((await canCreateBoard(context)) || (await requirePro())) {
         navigation.navigate('BoardEditor', {});
       }
     });

@@ -1,10 +1,10 @@
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BoardThumbnail } from '../../components/board-map/BoardThumbnail';
 import { Icon } from '../../components/Icon';
 import { ChevronRightIcon } from '../../components/icons';
-import { ResultCounts } from '../../components/ResultCounts';
+import { ResultCountList } from '../../components/ResultCountList';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatRelativeDate } from '../../domain/date-format';
@@ -12,10 +12,9 @@ import { formatCount } from '../../domain/text';
 import type { BoardOverview } from '../../storage/board-overviews';
 import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
-import { readBoardPreview } from '../sessions/board-sessions';
 import { useCommandContext } from '../shell/app-context';
+import { useBoardPreview } from '../shell/board-preview';
 import { useAppNavigation } from '../shell/routes';
-import { useQuery } from '../shell/use-query';
 
 interface BoardRowProps {
   overview: BoardOverview;
@@ -69,7 +68,7 @@ export const BoardRow = memo(function BoardRow({ overview }: BoardRowProps): Rea
               {latestSession ? `Latest: ${latestSession.title}` : 'No sessions yet'}
             </Text>
             {latestSession && (
-              <ResultCounts counts={latestSession.summary.counts} variant="numeric" />
+              <ResultCountList counts={latestSession.summary.counts} variant="numeric" />
             )}
           </View>
         )}
@@ -115,12 +114,7 @@ export function BoardTableHeader({ boardCount }: { boardCount: number }): ReactE
 /** Loads its own dots, so the list appears first and only rendered rows read their points. */
 function LatestThumbnail({ overview, width }: BoardRowProps & { width: number }): ReactElement {
   const { board } = overview;
-  const boardId = board.id;
-  const sessionId = overview.latestSession?.id;
-  const query = useQuery(
-    useCallback((database) => readBoardPreview(database, boardId, sessionId), [boardId, sessionId]),
-  );
-  const preview = query.status === 'ready' ? query.data : null;
+  const preview = useBoardPreview(board.id, overview.latestSession?.id);
   return (
     <BoardThumbnail
       outline={preview?.session?.boardSnapshot ?? board}

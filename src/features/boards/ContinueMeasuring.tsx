@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BoardMap } from '../../components/board-map/BoardMap';
@@ -6,18 +5,18 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ChevronRightIcon, PlayIcon } from '../../components/icons';
 import { ResultBar } from '../../components/ResultBar';
-import { describeCounts, ResultCounts } from '../../components/ResultCounts';
+import { ResultCountList } from '../../components/ResultCountList';
 import { SidePane } from '../../components/SidePane';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatRelativeDate, formatTime } from '../../domain/date-format';
 import { getTotalCount } from '../../domain/measured-points';
+import { describeCounts } from '../../domain/status-labels';
 import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
-import { readBoardPreview } from '../sessions/board-sessions';
 import { useOpenSession } from '../sessions/use-open-session';
 import { useCommandContext } from '../shell/app-context';
-import { useQuery } from '../shell/use-query';
+import { useBoardPreview } from '../shell/board-preview';
 import type { Draft } from './board-list';
 
 /** The latest draft, above the boards in a one-column layout. */
@@ -65,10 +64,7 @@ export function ContinuePane({ draft, otherDrafts }: ContinuePaneProps): ReactEl
   const openSession = useOpenSession();
   const { session, board } = draft;
   const { id: sessionId, boardId, serialNumber, summary } = session;
-  const query = useQuery(
-    useCallback((database) => readBoardPreview(database, boardId, sessionId), [boardId, sessionId]),
-  );
-  const preview = query.status === 'ready' ? query.data : null;
+  const preview = useBoardPreview(boardId, sessionId);
   const nextPoint = preview?.dots.find(({ status }) => status === 'missing')?.point;
   const editedDate = formatRelativeDate(summary.editedAt, services.getCurrentTime());
   const editedText = `edited ${editedDate}, ${formatTime(summary.editedAt)}`;
@@ -93,7 +89,7 @@ export function ContinuePane({ draft, otherDrafts }: ContinuePaneProps): ReactEl
         style={styles.map}
       />
       <ResultBar counts={summary.counts} />
-      <ResultCounts counts={summary.counts} />
+      <ResultCountList counts={summary.counts} />
       <Button
         label={nextPoint ? `Resume at ${nextPoint.refDes}` : 'Resume'}
         icon={PlayIcon}
@@ -134,7 +130,7 @@ function DraftRow({ draft: { session, board } }: { draft: Draft }): ReactElement
           {board.name}
         </Text>
       </View>
-      <ResultCounts counts={session.summary.counts} variant="numeric" />
+      <ResultCountList counts={session.summary.counts} variant="numeric" />
       <Icon icon={ChevronRightIcon} color="textTertiary" />
     </Touchable>
   );

@@ -15,7 +15,7 @@ import type { CaptureState } from './capture-state';
 
 interface CaptureListProps {
   editor: CaptureEditor;
-  comparedPoints: ReadonlyMap<string, ComparedPoint>;
+  comparedById: ReadonlyMap<string, ComparedPoint>;
   layout: 'compact' | 'wide';
   onSelect: (pointId: string) => void;
 }
@@ -23,7 +23,7 @@ interface CaptureListProps {
 /** The items are ids. Each row subscribes to its own point, so a key press renders one row. */
 export function CaptureList({
   editor,
-  comparedPoints,
+  comparedById,
   layout,
   onSelect,
 }: CaptureListProps): ReactElement {
@@ -55,12 +55,12 @@ export function CaptureList({
       <CaptureRow
         editor={editor}
         pointId={pointId}
-        baseline={comparedPoints.get(pointId)}
+        baseline={comparedById.get(pointId)}
         layout={layout}
         onPress={onSelect}
       />
     ),
-    [editor, comparedPoints, layout, onSelect],
+    [editor, comparedById, layout, onSelect],
   );
 
   return (

@@ -93,7 +93,7 @@ export function CapturePanes(props: CapturePanesProps): ReactElement {
         {isWide ? <ReadingTableHeader /> : <View style={styles.divider} />}
         <CaptureList
           editor={editor}
-          comparedPoints={data.comparedPoints}
+          comparedById={data.comparedById}
           layout={isWide ? 'wide' : 'compact'}
           onSelect={selectPoint}
         />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ResultBar } from '../../components/ResultBar';
-import { ResultCounts } from '../../components/ResultCounts';
+import { ResultCountList } from '../../components/ResultCountList';
 import { Text } from '../../components/Text';
 import { getTotalCount } from '../../domain/measured-points';
 import type { CaptureEditor } from './capture-editor';
@@ -19,7 +19,7 @@ export function CaptureProgress({ editor }: { editor: CaptureEditor }): ReactEle
     <View style={[styles.progress, isWide && styles.wide, isDense && styles.dense]}>
       {!isDense && (
         <View style={styles.counts}>
-          <ResultCounts counts={counts} />
+          <ResultCountList counts={counts} />
           <Text
             aria-label={description}
             variant={isWide ? 'detail' : 'signal'}

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { acceptsReadings } from '../../commands/read-draft';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LockIcon, ShieldXIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
+import { acceptsReadings } from '../../storage/session-content';
 import type { CheckedSession } from '../../storage/session-content';
 import { useCommandContext } from '../shell/app-context';
 import { QueryScreen } from '../shell/QueryScreen';

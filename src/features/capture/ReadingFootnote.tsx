@@ -4,12 +4,10 @@ import { Icon } from '../../components/Icon';
 import { CircleAlertIcon, InfoIcon } from '../../components/icons';
 import { BaselineMark } from '../../components/readings/BaselineMark';
 import { comparePoint } from '../../domain/comparison';
-import { appendUnit } from '../../domain/decimal-format';
-import { formatAbsoluteDifference } from '../../domain/difference-format';
+import { formatAbsoluteChange } from '../../domain/difference-format';
 import type { MeasuredPoint } from '../../domain/measured-points';
-import { formatLimits } from '../../domain/reading-format';
+import { formatLimits, formatValueWithUnit } from '../../domain/reading-format';
 import { describeUnavailableBaseline } from '../shell/baseline-messages';
-import { formatValueWithUnit } from './capture-state';
 import type { Notice } from './capture-state';
 import { PanelText } from './PanelText';
 import { canUndo, hasMistake } from './point-edit';
@@ -40,7 +38,7 @@ export function ReadingFootnote({ edit, notice, data }: ReadingFootnoteProps): R
     );
   }
   const { point } = edit.measured;
-  const baseline = data.comparedPoints.get(point.id)?.baseline;
+  const baseline = data.comparedById.get(point.id)?.baseline;
   const hasBaselineValue = baseline && formatValueWithUnit(baseline) !== '';
   return (
     <View style={[styles.line, styles.facts]}>
@@ -65,7 +63,8 @@ interface BaselineFactsProps {
 
 function BaselineFacts({ edit, baseline }: BaselineFactsProps): ReactElement {
   const { isWide } = useCaptureLayout();
-  const { difference, isSignalChanged } = comparePoint(edit.measured, baseline);
+  const compared = comparePoint(edit.measured, baseline);
+  const { difference, isSignalChanged } = compared;
   const signalSuffix = isSignalChanged ? ` (was ${baseline.point.signalName || 'unnamed'})` : '';
   const value = formatValueWithUnit(baseline) + signalSuffix;
   return (
@@ -73,13 +72,7 @@ function BaselineFacts({ edit, baseline }: BaselineFactsProps): ReactElement {
       <BaselineMark style={styles.mark} />
       <Fact label="Baseline" isLabelHidden={!isWide && difference !== null} value={value} />
       {difference && edit.error === null && (
-        <Fact
-          label="Change"
-          value={appendUnit(
-            formatAbsoluteDifference(difference.absolute),
-            edit.measured.point.unit,
-          )}
-        />
+        <Fact label="Change" value={formatAbsoluteChange(compared)} />
       )}
     </View>
   );

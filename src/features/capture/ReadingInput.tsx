@@ -5,11 +5,12 @@ import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
 import { InfoIcon, Undo2Icon } from '../../components/icons';
 import { ToleranceGauge } from '../../components/readings/ToleranceGauge';
-import { STATUS_LABELS, StatusIcon } from '../../components/StatusIcon';
+import { StatusIcon } from '../../components/StatusIcon';
 import { Touchable } from '../../components/Touchable';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint, Status } from '../../domain/measured-points';
 import { formatMargin } from '../../domain/reading-format';
+import { STATUS_LABELS } from '../../domain/status-labels';
 import type { ColorName } from '../../theme/colors';
 import { MIN_TARGET_SIZE } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
@@ -81,7 +82,7 @@ export function ReadingInput(props: ReadingInputProps): ReactElement | null {
               limits={point}
               measurement={isValid ? reading : undefined}
               result={result}
-              baselineValue={data.comparedPoints.get(point.id)?.baselineValue}
+              baselineValue={data.comparedById.get(point.id)?.baselineValue}
             />
           </View>
         )}

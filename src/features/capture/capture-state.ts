@@ -1,10 +1,9 @@
-import { appendUnit } from '../../domain/decimal-format';
 import { getDesignatorKey } from '../../domain/designators';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint, ResultCounts } from '../../domain/measured-points';
 import { matchesFilter, matchesSearch } from '../../domain/reading-filter';
 import type { ReadingFilter } from '../../domain/reading-filter';
-import { formatReadingValue } from '../../domain/reading-format';
+import { formatValueWithUnit } from '../../domain/reading-format';
 import type { Result } from '../../domain/types';
 import type { SaveStatus } from './autosave';
 import type { PointEdit } from './point-edit';
@@ -101,12 +100,6 @@ export function findFirstUnmeasuredId(points: readonly MeasuredPoint[]): string 
 /** Returns `counts` itself when the result is unchanged, so that its subscribers do not render. */
 export function moveCount(counts: ResultCounts, from: Result, to: Result): ResultCounts {
   return from === to ? counts : { ...counts, [from]: counts[from] - 1, [to]: counts[to] + 1 };
-}
-
-/** Returns "3.30 V", "OL", or '' without a value. */
-export function formatValueWithUnit({ point, reading }: MeasuredPoint): string {
-  const valueText = formatReadingValue(reading, point.unit);
-  return typeof reading?.value === 'number' ? appendUnit(valueText, point.unit) : valueText;
 }
 
 /** Tells the user what is stored in place of the invalid text of `edit`. */

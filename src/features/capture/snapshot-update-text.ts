@@ -1,8 +1,8 @@
+import { formatOutline } from '../../domain/board-format';
 import { formatPointName } from '../../domain/measured-points';
-import { formatLimits } from '../../domain/reading-format';
+import { formatLimits, formatValueWithUnit } from '../../domain/reading-format';
 import type { ChangedPoint, PointField, SnapshotUpdate } from '../../domain/snapshot-update';
 import type { TestPoint } from '../../domain/types';
-import { formatValueWithUnit } from './capture-state';
 
 export interface UpdateSection {
   title: string;
@@ -12,10 +12,10 @@ export interface UpdateSection {
 
 /** Returns the non-empty sections of the confirmation, losses first. */
 export function listUpdateSections(update: SnapshotUpdate): UpdateSection[] {
-  const { name, revisionLabel, outlineWidth, outlineHeight } = update.content.session.boardSnapshot;
+  const { boardSnapshot } = update.content.session;
   const boardItem = {
-    name: `${name} ${revisionLabel}`.trimEnd(),
-    detail: `${outlineWidth} × ${outlineHeight} mm`,
+    name: `${boardSnapshot.name} ${boardSnapshot.revisionLabel}`.trimEnd(),
+    detail: formatOutline(boardSnapshot),
   };
   const sections: UpdateSection[] = [
     {

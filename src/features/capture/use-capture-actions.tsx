@@ -1,6 +1,6 @@
 import { completeSession } from '../../commands/sessions';
 import { readSnapshotUpdate, updateSessionPoints } from '../../commands/update-points';
-import { describeCounts } from '../../components/ResultCounts';
+import { describeCounts } from '../../domain/status-labels';
 import type { SessionHeader } from '../../domain/types';
 import { readSessionContent } from '../../storage/session-content';
 import type { CheckedSession } from '../../storage/session-content';

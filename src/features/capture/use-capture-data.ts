@@ -1,18 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { readSnapshotUpdate } from '../../commands/update-points';
-import type { ComparedPoint } from '../../domain/comparison';
 import type { Database } from '../../storage/database';
-import { readSessionView } from '../sessions/session-view';
-import type { SessionView } from '../sessions/session-view';
+import { readSessionView } from '../../storage/session-view';
+import type { SessionView } from '../../storage/session-view';
 import { useCommandContext } from '../shell/app-context';
 import type { Query } from '../shell/use-query';
 import type { CaptureEditor } from './capture-editor';
 
 /** What stays fixed while the user measures. The current readings are in the editor's store. */
 export interface CaptureData extends SessionView {
-  /** By point id; empty without an available baseline. */
-  comparedPoints: ReadonlyMap<string, ComparedPoint>;
   isSnapshotOutdated: boolean;
 }
 
@@ -21,9 +18,6 @@ async function readCaptureData(database: Database, sessionId: string): Promise<C
   if (!view) return null;
   return {
     ...view,
-    comparedPoints: new Map(
-      view.comparison?.points.map((compared) => [compared.current.point.id, compared]),
-    ),
     isSnapshotOutdated: (await readSnapshotUpdate(database, view.content)) !== null,
   };
 }

@@ -10,7 +10,7 @@ import { appendUnit } from '../../domain/decimal-format';
 import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { describeCells } from './comparison-cells';
-import type { ComparisonCells, ValueCell } from './comparison-cells';
+import type { ComparisonCells, ComparedValue } from './comparison-cells';
 
 interface CellsProps {
   cells: ComparisonCells;
@@ -131,7 +131,7 @@ function PointName({ cells: { point } }: CellsProps): ReactElement {
 }
 
 interface ValueWithStatusProps {
-  cell: ValueCell | null;
+  cell: ComparedValue | null;
   side: 'baseline' | 'current';
 }
 

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BoardMap } from '../../components/board-map/BoardMap';
-import { createResultDots } from '../../components/board-map/map-dots';
+import { createResultDots, createShifts } from '../../components/board-map/map-dots';
 import { SideSelector } from '../../components/board-map/SideSelector';
 import { CountTiles } from '../../components/CountTiles';
 import { ResultStrip } from '../../components/ResultStrip';
@@ -58,7 +58,7 @@ export function ComparisonPane({
     () => createResultDots(comparison.points.map((compared) => compared.current)),
     [comparison],
   );
-  const shifts = useMemo(() => getShifts(comparison), [comparison]);
+  const shifts = useMemo(() => createShifts(comparison.points), [comparison]);
   const regressions = listCategory(comparison, 'regression').sort(compareByChange);
   const unnamedCount = regressions.length - MAX_NAMED_REGRESSION_COUNT;
   return (
@@ -167,15 +167,6 @@ function SessionStrip({
 
 function listCategory({ points }: Comparison, category: ComparisonCategory): ComparedPoint[] {
   return points.filter((compared) => compared.category === category);
-}
-
-function getShifts({ points }: Comparison): Map<string, number> {
-  return new Map(
-    points.map(({ current, difference }) => [
-      current.point.id,
-      difference?.normalizedDifference ?? 0,
-    ]),
-  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -7,11 +7,11 @@ import {
 } from '../../domain/difference-format';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint, Status } from '../../domain/measured-points';
-import { formatBounds, formatReadingValue } from '../../domain/reading-format';
+import { formatBounds, formatValueWithUnit } from '../../domain/reading-format';
 import type { TestPoint } from '../../domain/types';
-import { convertValue } from '../../domain/units';
+import { areUnitsConvertible } from '../../domain/units';
 
-export interface ValueCell {
+export interface ComparedValue {
   status: Status;
   text: string;
 }
@@ -19,8 +19,8 @@ export interface ValueCell {
 /** The text of one comparison row. An absent figure is ''; an absent side is null. */
 export interface ComparisonCells {
   point: TestPoint;
-  baseline: ValueCell | null;
-  current: ValueCell | null;
+  baseline: ComparedValue | null;
+  current: ComparedValue | null;
   change: string;
   percent: string;
   shift: string;
@@ -34,8 +34,8 @@ export function createComparedCells(compared: ComparedPoint): ComparisonCells {
   const hasTwoUnits = baseline !== null && baseline.point.unit !== current.point.unit;
   return {
     point: current.point,
-    baseline: baseline && createValueCell(baseline, hasTwoUnits ? baseline.point.unit : ''),
-    current: createValueCell(current, hasTwoUnits || !difference ? current.point.unit : ''),
+    baseline: baseline && createComparedValue(baseline, hasTwoUnits ? baseline.point.unit : ''),
+    current: createComparedValue(current, hasTwoUnits || !difference ? current.point.unit : ''),
     change: difference ? formatAbsoluteDifference(difference.absolute) : '',
     percent: percent === null ? '' : formatPercentDifference(percent),
     shift: normalizedDifference === null ? '' : formatShift(normalizedDifference),
@@ -45,7 +45,7 @@ export function createComparedCells(compared: ComparedPoint): ComparisonCells {
 
 export function createRemovedCells(measured: MeasuredPoint): ComparisonCells {
   const { point } = measured;
-  const baseline = createValueCell(measured, point.unit);
+  const baseline = createComparedValue(measured, point.unit);
   return { point, baseline, current: null, change: '', percent: '', shift: '', notice: '' };
 }
 
@@ -67,17 +67,12 @@ export function describeCells(cells: ComparisonCells): string {
 }
 
 /** `shownUnit` is '' where the row states the unit once for both values. */
-function createValueCell(measured: MeasuredPoint, shownUnit: string): ValueCell {
-  const { point, reading } = measured;
-  const text = formatReadingValue(reading, point.unit);
-  return {
-    status: getStatus(measured),
-    text: typeof reading?.value === 'number' ? appendUnit(text, shownUnit) : text,
-  };
+function createComparedValue(measured: MeasuredPoint, shownUnit: string): ComparedValue {
+  return { status: getStatus(measured), text: formatValueWithUnit(measured, shownUnit) };
 }
 
 function describeDefinitionChange(baseline: TestPoint, current: TestPoint): string {
-  const isConvertible = convertValue(1, baseline.unit, current.unit) !== null;
+  const isConvertible = areUnitsConvertible(baseline.unit, current.unit);
   return [
     baseline.refDes !== current.refDes && `Was ${baseline.refDes}.`,
     baseline.signalName !== current.signalName && `Signal was ${baseline.signalName || 'unnamed'}.`,

@@ -7,10 +7,10 @@ import { SideSelector } from '../../components/board-map/SideSelector';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useHardwareBack } from '../../components/use-hardware-back';
+import { formatOutline, formatSide } from '../../domain/board-format';
 import type { Side } from '../../domain/types';
 import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
-import { formatOutline } from '../sessions/BoardSummary';
 import { ChoiceField } from './ChoiceField';
 import type { ImportDraft } from './use-import-draft';
 
@@ -27,8 +27,8 @@ const UNIT_SEGMENTS = [
   { value: 'in', label: 'inch' },
 ] as const;
 const SIDE_SEGMENTS = [
-  { value: 'top', label: 'Top side' },
-  { value: 'bottom', label: 'Bottom side' },
+  { value: 'top', label: formatSide('top') },
+  { value: 'bottom', label: formatSide('bottom') },
 ] as const;
 const FLIP_SEGMENTS = [
   { value: 'asWritten', label: 'As in the file' },

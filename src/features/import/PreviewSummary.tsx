@@ -5,11 +5,11 @@ import type { MapDot } from '../../components/board-map/map-dots';
 import { Columns3Icon, MapIcon } from '../../components/icons';
 import { ListRow } from '../../components/ListRow';
 import { StatusIcon } from '../../components/StatusIcon';
-import type { StatusMark } from '../../components/StatusIcon';
 import { Text } from '../../components/Text';
+import { formatOutline } from '../../domain/board-format';
+import type { StatusMark } from '../../domain/status-labels';
 import { formatCount } from '../../domain/text';
 import type { Board } from '../../domain/types';
-import { formatOutline } from '../sessions/BoardSummary';
 import { ChoiceField } from './ChoiceField';
 import type { ImportDraft } from './use-import-draft';
 

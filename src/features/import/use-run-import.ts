@@ -1,5 +1,6 @@
 import { importPoints } from '../../commands/import-points';
 import type { ImportRequest } from '../../commands/import-points';
+import type { LockedPolicy } from '../../commands/points-commit';
 import { MAX_ACTIVE_POINT_COUNT } from '../../domain/field-limits';
 import { formatCount } from '../../domain/text';
 import { useCommandContext } from '../shell/app-context';
@@ -20,10 +21,7 @@ export function useRunImport(boardId: string, onImported: () => void): ImportRun
     await showDialog({ title: 'Nothing was imported', message, buttons: [OK_BUTTON] });
   }
 
-  async function submitImport(
-    request: ImportRequest,
-    lockedPolicy: 'confirm' | 'replace',
-  ): Promise<void> {
+  async function submitImport(request: ImportRequest, lockedPolicy: LockedPolicy): Promise<void> {
     const result = await importPoints(context, boardId, request, lockedPolicy);
     switch (result.kind) {
       case 'ok':

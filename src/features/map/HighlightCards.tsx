@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { STATUS_LABELS, StatusIcon } from '../../components/StatusIcon';
+import { StatusIcon } from '../../components/StatusIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatPointName, getStatus } from '../../domain/measured-points';
+import { STATUS_LABELS } from '../../domain/status-labels';
 import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import type { MapOverlay } from './map-overlay';

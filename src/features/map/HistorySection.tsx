@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/text';
 import type { TestPoint } from '../../domain/types';
-import type { SessionView } from '../sessions/session-view';
+import type { SessionView } from '../../storage/session-view';
 import type { Query } from '../shell/use-query';
 import { HistoryChart } from './HistoryChart';
 import { getPointHistory } from './point-history';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HALO_LEVELS } from '../../components/board-map/map-markers';
-import { ResultCounts } from '../../components/ResultCounts';
+import { ResultCountList } from '../../components/ResultCountList';
 import { Text } from '../../components/Text';
-import type { ResultCounts as Counts } from '../../domain/measured-points';
+import type { ResultCounts } from '../../domain/measured-points';
 import { createThemedStyles } from '../../theme/use-theme';
 
 interface MapLegendProps {
-  counts: Counts;
+  counts: ResultCounts;
   hasHalos: boolean;
 }
 
@@ -22,7 +22,7 @@ export function MapLegend({ counts, hasHalos }: MapLegendProps): ReactElement {
           Result
         </Text>
         <View style={styles.items}>
-          <ResultCounts counts={counts} />
+          <ResultCountList counts={counts} />
         </View>
       </View>
       {hasHalos && (

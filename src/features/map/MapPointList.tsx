@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { ReadingRow } from '../../components/readings/ReadingRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { formatSide } from '../../domain/board-format';
 import type { ComparedPoint } from '../../domain/comparison';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import type { Side } from '../../domain/types';
-import { SIDE_NAMES } from './point-text';
 
 interface MapPointListProps {
   measuredPoints: readonly MeasuredPoint[];
@@ -61,7 +61,7 @@ function listItems(measuredPoints: readonly MeasuredPoint[], side: Side): ListIt
     { title: 'Failed', rows: failures },
     { title: 'Not on the map', rows: others.filter(({ point }) => point.x === null) },
     {
-      title: hasFailureOnSide ? `${SIDE_NAMES[side]}, other points` : SIDE_NAMES[side],
+      title: hasFailureOnSide ? `${formatSide(side)}, other points` : formatSide(side),
       rows: others.filter(({ point }) => point.x !== null && point.side === side),
     },
   ];

@@ -5,8 +5,8 @@ import { BaselineMark } from '../../components/readings/BaselineMark';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { PinnedTextScale, Text } from '../../components/Text';
 import type { Side } from '../../domain/types';
+import type { SessionView } from '../../storage/session-view';
 import { describeUnavailableBaseline } from '../shell/baseline-messages';
-import type { SessionView } from '../sessions/session-view';
 
 export type MapMode = 'results' | 'difference';
 

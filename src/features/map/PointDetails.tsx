@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { PencilIcon } from '../../components/icons';
-import { STATUS_LABELS, StatusIcon } from '../../components/StatusIcon';
+import { StatusIcon } from '../../components/StatusIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { ComparedPoint } from '../../domain/comparison';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
-import { isEditableDraft } from '../../domain/session-states';
+import { STATUS_LABELS } from '../../domain/status-labels';
+import { acceptsReadings } from '../../storage/session-content';
+import type { SessionView } from '../../storage/session-view';
 import { MIN_TARGET_SIZE, useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
-import type { SessionView } from '../sessions/session-view';
 import { useAppNavigation } from '../shell/routes';
 import type { Query } from '../shell/use-query';
 import { HistorySection } from './HistorySection';
@@ -57,7 +58,7 @@ export function PointDetails(props: PointDetailsProps): ReactElement {
         />
         <CoincidentPoints view={view} measured={measured} onSelect={onSelect} />
         <PointReading measured={measured} baselineValue={compared?.baselineValue ?? null} />
-        {isEditableDraft(session) && integrity !== 'failed' && (
+        {acceptsReadings(view.content) && (
           <Button
             variant="secondary"
             icon={PencilIcon}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { STATUS_LABELS, StatusIcon } from '../../components/StatusIcon';
+import { StatusIcon } from '../../components/StatusIcon';
 import { Text } from '../../components/Text';
 import type { ComparedPoint } from '../../domain/comparison';
 import { formatDateTime } from '../../domain/date-format';
@@ -8,6 +8,7 @@ import { formatShift } from '../../domain/difference-format';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint, Status } from '../../domain/measured-points';
 import { formatLimits } from '../../domain/reading-format';
+import { STATUS_LABELS } from '../../domain/status-labels';
 import { describeChange, formatMeasurement } from './point-text';
 
 interface Fact {
@@ -38,7 +39,7 @@ export function listFurtherFacts(
   const shift = compared?.difference?.normalizedDifference ?? null;
   if (shift !== null) facts.push({ label: 'Shift', value: `${formatShift(shift)} tolerance` });
   const baselinePoint = compared?.baseline?.point ?? point;
-  if (baselinePoint.signalName !== point.signalName) {
+  if (compared?.isSignalChanged) {
     facts.push({ label: 'Baseline’s signal', value: baselinePoint.signalName || 'No name' });
   }
   if (formatLimits(baselinePoint) !== formatLimits(point)) {

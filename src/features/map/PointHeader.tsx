@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { ChevronDownIcon, ChevronUpIcon, XIcon } from '../../components/icons';
 import { Text } from '../../components/Text';
+import { formatSide } from '../../domain/board-format';
 import type { MeasuredPoint } from '../../domain/measured-points';
-import { SIDE_NAMES } from './point-text';
 
 interface PointHeaderProps {
   measuredPoints: readonly MeasuredPoint[];
@@ -40,7 +40,7 @@ export function PointHeader(props: PointHeaderProps): ReactElement {
           </Text>
         )}
         <Text variant="detail" color="textTertiary">
-          {point.x === null ? 'Not on the map' : SIDE_NAMES[point.side]}
+          {point.x === null ? 'Not on the map' : formatSide(point.side)}
         </Text>
       </View>
       {steps.map(({ label, icon, target }) => (

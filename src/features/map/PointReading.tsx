@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeMeasuredPoint } from '../../components/readings/reading-label';
 import { ToleranceGauge } from '../../components/readings/ToleranceGauge';
-import { STATUS_LABELS, StatusIcon } from '../../components/StatusIcon';
+import { StatusIcon } from '../../components/StatusIcon';
 import { Text } from '../../components/Text';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import { formatMargin, formatReadingValue } from '../../domain/reading-format';
+import { STATUS_LABELS } from '../../domain/status-labels';
 import type { Result } from '../../domain/types';
 import type { ColorName } from '../../theme/colors';
 

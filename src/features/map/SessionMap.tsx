@@ -7,9 +7,9 @@ import { createResultDots, getDefaultSide } from '../../components/board-map/map
 import { clamp } from '../../components/board-map/map-geometry';
 import { countResults } from '../../domain/measured-points';
 import type { Side } from '../../domain/types';
+import type { SessionView } from '../../storage/session-view';
 import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
-import type { SessionView } from '../sessions/session-view';
 import { HighlightCards } from './HighlightCards';
 import { createDifferenceOverlay, createResultOverlay } from './map-overlay';
 import { MapLegend } from './MapLegend';
@@ -31,7 +31,7 @@ const MIN_TALL_HEIGHT = 600;
 const MAP_HEIGHT_RATIOS = { min: 0.22, max: 0.42 };
 
 export function SessionMap({ view, initialPointId }: SessionMapProps): ReactElement {
-  const { measuredPoints, baseline, comparison } = view;
+  const { measuredPoints, baseline, comparison, comparedById } = view;
   const { session } = view.content;
   const { boardSnapshot } = session;
   const styles = useStyles();
@@ -42,10 +42,6 @@ export function SessionMap({ view, initialPointId }: SessionMapProps): ReactElem
   const isWide = isDocked ? size === 'expanded' : size === 'medium';
 
   const dots = useMemo(() => createResultDots(measuredPoints), [measuredPoints]);
-  const comparedById = useMemo(
-    () => new Map(comparison?.points.map((compared) => [compared.current.point.id, compared])),
-    [comparison],
-  );
   const [mode, setMode] = useState<MapMode>('results');
   const overlay = useMemo(
     () =>

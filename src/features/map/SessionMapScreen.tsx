@@ -6,10 +6,10 @@ import { ArrowLeftRightIcon, ShareIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import { useLayout } from '../../theme/use-layout';
 import { ExportSheet } from '../export/ExportSheet';
-import { useSessionView } from '../sessions/use-session-view';
 import { IntegrityBanner } from '../shell/IntegrityBanner';
 import { QueryScreen } from '../shell/QueryScreen';
 import type { RouteProps } from '../shell/routes';
+import { useSessionView } from '../shell/use-session-view';
 import { SessionMap } from './SessionMap';
 
 export function SessionMapScreen({ route, navigation }: RouteProps<'SessionMap'>): ReactElement {

@@ -1,6 +1,6 @@
 import { clamp } from '../../components/board-map/map-geometry';
-import { createGaugeScale } from '../../components/readings/gauge-scale';
 import { formatDecimal } from '../../domain/decimal-format';
+import { createGaugeScale } from '../../domain/gauge-scale';
 import { getBounds } from '../../domain/limits';
 import type { Limits } from '../../domain/types';
 

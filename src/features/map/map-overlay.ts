@@ -1,9 +1,13 @@
 import { createShifts } from '../../components/board-map/map-dots';
 import { compareByChange } from '../../domain/comparison';
 import type { ComparedPoint } from '../../domain/comparison';
-import { formatShift } from '../../domain/difference-format';
+import {
+  formatAbsoluteChange,
+  formatPercentChange,
+  formatShift,
+} from '../../domain/difference-format';
 import type { MeasuredPoint } from '../../domain/measured-points';
-import { formatAbsoluteChange, formatMeasurement, formatPercentChange } from './point-text';
+import { formatMeasurement } from './point-text';
 
 interface Highlight {
   measured: MeasuredPoint;

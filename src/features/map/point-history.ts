@@ -5,7 +5,7 @@ import type { MeasuredPoint } from '../../domain/measured-points';
 import { matchPoints } from '../../domain/point-matching';
 import { formatCount } from '../../domain/text';
 import type { SessionContent, TestPoint } from '../../domain/types';
-import { convertValue } from '../../domain/units';
+import { areUnitsConvertible, convertValue } from '../../domain/units';
 
 /** A finished session, reduced to the counterparts of the points on screen. */
 export interface HistorySession {
@@ -76,7 +76,7 @@ export function getPointHistory(history: BoardHistory, point: TestPoint): PointH
 }
 
 function isSameQuantity(first: TestPoint, second: TestPoint): boolean {
-  return convertValue(1, first.unit, second.unit) !== null;
+  return areUnitsConvertible(first.unit, second.unit);
 }
 
 function hasSameBounds(first: TestPoint, second: TestPoint): boolean {

@@ -1,4 +1,4 @@
-import { createYielder } from '../../commands/cooperative';
+import { createYielder } from '../../commands/time-slicing';
 import { compareCodeUnits } from '../../domain/text';
 import type { Session } from '../../domain/types';
 import type { Database } from '../../storage/database';

@@ -4,13 +4,13 @@ import { FieldLabel } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { Segment } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import { SIDE_LABELS } from '../../domain/board-format';
 import type { BulkEdit } from '../../domain/point-bulk-edit';
 import type { BulkFormValues } from './bulk-form';
 import { FieldCell, FieldRow } from './FieldRow';
 import { BLANK_LIMITS } from './limits-form';
 import { LimitsFields } from './LimitsFields';
 import { LimitsSummary } from './LimitsSummary';
-import { SIDE_LABELS } from './point-messages';
 import { QuantityField } from './QuantityField';
 import { UnitField } from './UnitField';
 

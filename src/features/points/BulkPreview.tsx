@@ -6,13 +6,13 @@ import { Icon } from '../../components/Icon';
 import { ArrowRightIcon, LockIcon } from '../../components/icons';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { SIDE_LABELS } from '../../domain/board-format';
 import { appendUnit, formatDecimal } from '../../domain/decimal-format';
 import { formatPointName } from '../../domain/measured-points';
 import type { BulkOutcome, SkipReason } from '../../domain/point-bulk-edit';
 import { formatLimits } from '../../domain/reading-format';
 import type { TestPoint } from '../../domain/types';
 import { createThemedStyles } from '../../theme/use-theme';
-import { SIDE_LABELS } from './point-messages';
 
 interface BulkPreviewProps {
   outcomes: readonly BulkOutcome[];

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
-import type { PointDefinition } from '../../domain/point-changes';
+import type { PointDefinition } from '../../domain/point-definition';
 import { useCommandContext } from '../shell/app-context';
 import { BLANK_LIMITS, parseValidLimits } from './limits-form';
 import type { PointFormValues } from './point-form';

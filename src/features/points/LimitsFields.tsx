@@ -3,7 +3,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { FieldLabel } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { Segment } from '../../components/SegmentedControl';
-import { LIMIT_NUMBER_FIELDS } from '../../domain/point-changes';
+import { LIMIT_NUMBER_FIELDS } from '../../domain/limits';
 import type { ToleranceType } from '../../domain/types';
 import { FieldCell, FieldRow } from './FieldRow';
 import type { LimitsFormValues } from './limits-form';

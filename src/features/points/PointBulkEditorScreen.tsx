@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { editPoints } from '../../commands/points-bulk';
+import type { LockedPolicy } from '../../commands/points-commit';
 import { Button } from '../../components/Button';
 import { FormScrollView } from '../../components/FormScrollView';
 import { Screen } from '../../components/Screen';
@@ -69,10 +70,7 @@ function BulkEditor({ data, params }: BulkEditorProps): ReactElement {
   const outcomes = errors.length === 0 ? points.map((point) => applyBulkEdit(point, edit)) : null;
   const changeCount = outcomes?.filter((outcome) => outcome.kind !== 'skipped').length;
 
-  async function applyEdit(
-    validEdit: BulkEdit,
-    lockedPolicy: 'confirm' | 'replace',
-  ): Promise<void> {
+  async function applyEdit(validEdit: BulkEdit, lockedPolicy: LockedPolicy): Promise<void> {
     const result = await editPoints(context, params, validEdit, lockedPolicy);
     if (result.kind === 'ok') {
       allowLeaving();

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DecimalValue } from '../../components/readings/DecimalValue';
 import { Text } from '../../components/Text';
+import { SIDE_LABELS } from '../../domain/board-format';
 import { appendUnit, formatDecimal } from '../../domain/decimal-format';
 import { formatBounds, formatLimits } from '../../domain/reading-format';
 import type { Limits, TestPoint } from '../../domain/types';
-import { SIDE_LABELS } from './point-messages';
 
 /** 'table' has a column per field. 'line' suits a phone, and 'stacked' large text. */
 export type RowLayout = 'table' | 'line' | 'stacked';

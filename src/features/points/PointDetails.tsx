@@ -9,7 +9,8 @@ import {
   TrashIcon,
 } from '../../components/icons';
 import { PropertyRow } from '../../components/PropertyRow';
-import { findDesignatorError } from '../../domain/point-changes';
+import { formatSide } from '../../domain/board-format';
+import { findDesignatorError } from '../../domain/point-definition';
 import { formatBounds, formatLimits } from '../../domain/reading-format';
 import type { Outline, TestPoint } from '../../domain/types';
 import { createThemedStyles } from '../../theme/use-theme';
@@ -17,7 +18,6 @@ import type { EditorData } from './editor-data';
 import { FieldCell, FieldRow } from './FieldRow';
 import { Note } from './Note';
 import { formatCoordinate } from './point-form';
-import { SIDE_LABELS } from './point-messages';
 import type { PointActions } from './use-point-actions';
 
 interface PointDetailsProps {
@@ -117,7 +117,7 @@ function ArchivedPointActions({ data, point, actions }: PointDetailsProps): Reac
 }
 
 function formatPosition({ side, x, y }: TestPoint, outline: Outline): string {
-  const sideText = `${SIDE_LABELS[side]} side`;
+  const sideText = formatSide(side);
   if (x === null) return `${sideText}, not placed`;
   const xText = formatCoordinate(x, outline.outlineWidth);
   return `${sideText}, ${xText}, ${formatCoordinate(y, outline.outlineHeight)} mm`;

@@ -3,8 +3,8 @@ import { useFormContext } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 import { FormField } from '../../components/FormField';
 import { Text } from '../../components/Text';
-import { LIMIT_NUMBER_FIELDS } from '../../domain/point-changes';
-import type { LimitNumberField } from '../../domain/point-changes';
+import { LIMIT_NUMBER_FIELDS } from '../../domain/limits';
+import type { LimitNumberField } from '../../domain/limits';
 import { FieldCell } from './FieldRow';
 import type { LimitsFormValues } from './limits-form';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { ChevronDownIcon, ChevronUpIcon } from '../../components/icons';
-import { LIMIT_NUMBER_FIELDS } from '../../domain/point-changes';
+import { LIMIT_NUMBER_FIELDS } from '../../domain/limits';
 import { FieldCell } from './FieldRow';
 import type { LimitsFormValues } from './limits-form';
 import { UnitOptions } from './UnitOptions';

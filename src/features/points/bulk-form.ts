@@ -1,6 +1,6 @@
 import type { BulkEdit } from '../../domain/point-bulk-edit';
-import { listPointErrors } from '../../domain/point-changes';
-import type { PointError } from '../../domain/point-changes';
+import { listPointErrors } from '../../domain/point-definition';
+import type { PointError } from '../../domain/point-definition';
 import type { DecimalSeparator } from '../../domain/quantity';
 import type { Limits, Side, TestPoint } from '../../domain/types';
 import { BLANK_LIMITS, createLimitsValues, parseLimitsValues } from './limits-form';

@@ -1,8 +1,8 @@
 import type { FieldError, FieldErrors, FieldValues, ResolverResult } from 'react-hook-form';
-import { formatDecimal } from '../../domain/decimal-format';
-import { findLimitsError } from '../../domain/limits';
-import { LIMIT_NUMBER_FIELDS, normalizeLimits } from '../../domain/point-changes';
-import type { LimitNumberField, PointError } from '../../domain/point-changes';
+import { formatOptionalDecimal } from '../../domain/decimal-format';
+import { findLimitsError, LIMIT_NUMBER_FIELDS, normalizeLimits } from '../../domain/limits';
+import type { LimitNumberField } from '../../domain/limits';
+import type { PointError } from '../../domain/point-definition';
 import { parseQuantity } from '../../domain/quantity';
 import type { DecimalSeparator } from '../../domain/quantity';
 import type { Limits, ToleranceType } from '../../domain/types';
@@ -31,10 +31,10 @@ export function createLimitsValues(limits: Limits): LimitsFormValues {
   return {
     unit: limits.unit,
     tolType: limits.tolType,
-    nominal: formatNumber(limits.nominal),
-    tolValue: formatNumber(limits.tolValue),
-    minValue: formatNumber(limits.minValue),
-    maxValue: formatNumber(limits.maxValue),
+    nominal: formatOptionalDecimal(limits.nominal),
+    tolValue: formatOptionalDecimal(limits.tolValue),
+    minValue: formatOptionalDecimal(limits.minValue),
+    maxValue: formatOptionalDecimal(limits.maxValue),
   };
 }
 
@@ -48,7 +48,7 @@ export function parseLimitsValues(
   const errors: PointError[] = [];
   for (const field of LIMIT_NUMBER_FIELDS) {
     // Unedited text keeps the stored number, which may have more digits than the parser accepts.
-    if (values[field] === formatNumber(initial[field])) continue;
+    if (values[field] === formatOptionalDecimal(initial[field])) continue;
     const isTolerance = field === 'tolValue';
     const text = isTolerance ? values[field].replace(/^\s*±/, '') : values[field];
     const unit = isTolerance && values.tolType === 'pct' ? '%' : values.unit.trim();
@@ -100,8 +100,4 @@ export function createResolverResult<Values extends FieldValues, Output>(
     if (!fieldErrors.has(field)) fieldErrors.set(field, { type: 'validate', message });
   }
   return { values: {}, errors: Object.fromEntries(fieldErrors) as FieldErrors<Values> };
-}
-
-function formatNumber(value: number | null): string {
-  return value === null ? '' : formatDecimal(value);
 }

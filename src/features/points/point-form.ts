@@ -1,6 +1,11 @@
 import { formatDecimal } from '../../domain/decimal-format';
-import { findDesignatorError, listPointErrors } from '../../domain/point-changes';
-import type { PointDefinition, PointError } from '../../domain/point-changes';
+import { POSITION_DIGIT_COUNT } from '../../domain/field-limits';
+import {
+  DEFAULT_DEFINITION,
+  findDesignatorError,
+  listPointErrors,
+} from '../../domain/point-definition';
+import type { PointDefinition, PointError } from '../../domain/point-definition';
 import type { DecimalSeparator } from '../../domain/quantity';
 import type { Outline, Side, TestPoint } from '../../domain/types';
 import { BLANK_LIMITS, createLimitsValues, parseLimitsValues, parseNumber } from './limits-form';
@@ -27,17 +32,7 @@ interface PointFormContext {
   decimalSeparator: DecimalSeparator;
 }
 
-const FRACTION_DIGIT_COUNT = 5;
-
-export const BLANK_POINT: PointDefinition = {
-  ...BLANK_LIMITS,
-  refDes: '',
-  signalName: '',
-  instruction: '',
-  side: 'top',
-  x: null,
-  y: null,
-};
+export const BLANK_POINT: PointDefinition = { ...DEFAULT_DEFINITION, ...BLANK_LIMITS };
 
 /** Returns the start of the next point: it keeps the choices that a run of points tends to share. */
 export function createFollowingPoint(previous: PointDefinition, refDes: string): PointDefinition {
@@ -89,7 +84,7 @@ export function parseCoordinate(
   if (Number.isNaN(value) || value < 0 || value > lengthMm) {
     return { value: NaN, message: `Enter 0 to ${formatDecimal(lengthMm)} mm.` };
   }
-  return { value: Number((value / lengthMm).toFixed(FRACTION_DIGIT_COUNT)) };
+  return { value: Number((value / lengthMm).toFixed(POSITION_DIGIT_COUNT)) };
 }
 
 /** Returns `fraction` of `lengthMm` to 0.01 mm, never past the edge: "35.0", "12.74". */

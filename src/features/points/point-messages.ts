@@ -4,8 +4,6 @@ import type { BulkEdit } from '../../domain/point-bulk-edit';
 import { formatCount } from '../../domain/text';
 import type { TestPoint } from '../../domain/types';
 
-export const SIDE_LABELS = { top: 'Top', bottom: 'Bottom' } as const;
-
 export const BULK_EDIT_TITLES: Record<BulkEdit['kind'], string> = {
   limits: 'Set limits',
   netName: 'Limits from net name',

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
-import { proposeDesignator } from '../../domain/point-changes';
-import type { PointDefinition } from '../../domain/point-changes';
+import { proposeDesignator } from '../../domain/designators';
+import type { PointDefinition } from '../../domain/point-definition';
 import type { Side, TestPoint } from '../../domain/types';
 import { useCommandContext } from '../shell/app-context';
 import { useDiscardGuard } from '../shell/use-discard-guard';

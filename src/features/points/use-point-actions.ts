@@ -8,9 +8,9 @@ import {
 } from '../../commands/points';
 import type { PointResult } from '../../commands/points';
 import { removePoints } from '../../commands/points-bulk';
+import { proposeDesignator } from '../../domain/designators';
 import { MAX_ACTIVE_POINT_COUNT } from '../../domain/field-limits';
-import { proposeDesignator } from '../../domain/point-changes';
-import type { PointDefinition } from '../../domain/point-changes';
+import type { PointDefinition } from '../../domain/point-definition';
 import type { TestPoint } from '../../domain/types';
 import { useCommandContext } from '../shell/app-context';
 import { CANCEL_BUTTON, OK_BUTTON, useShowDialog } from '../shell/DialogHost';

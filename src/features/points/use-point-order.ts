@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { reorderPoint } from '../../commands/points';
-import { reorderPoints } from '../../domain/point-changes';
+import { reorderPoints } from '../../domain/point-order';
 import type { TestPoint } from '../../domain/types';
 import { useCommandContext } from '../shell/app-context';
 import { useAction } from '../shell/use-action';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { DialogSection } from '../../components/Dialog';
 import { PropertyRow } from '../../components/PropertyRow';
-import { describeCounts } from '../../components/ResultCounts';
 import type { ResultCounts } from '../../domain/measured-points';
+import { describeCounts } from '../../domain/status-labels';
 import type { SessionHeader } from '../../domain/types';
 
 interface AdoptionSummaryProps {

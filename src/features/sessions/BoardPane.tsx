@@ -8,6 +8,7 @@ import { CopyPlusIcon, CrosshairIcon, LockIcon } from '../../components/icons';
 import { ListRow, ListRowGroup } from '../../components/ListRow';
 import { SidePane } from '../../components/SidePane';
 import { Text } from '../../components/Text';
+import { formatOutline } from '../../domain/board-format';
 import { formatRelativeDate } from '../../domain/date-format';
 import type { Side } from '../../domain/types';
 import { useHasPro } from '../pro/use-pro';
@@ -15,7 +16,6 @@ import { useCommandContext } from '../shell/app-context';
 import { useAppNavigation } from '../shell/routes';
 import { BaselineCard } from './BaselineCard';
 import type { BoardSessions } from './board-sessions';
-import { formatOutline } from './BoardSummary';
 import { useSessionActions } from './use-session-actions';
 
 /** The board overview beside the session tabs in a two-pane layout. */

@@ -5,8 +5,8 @@ import { Icon } from '../../components/Icon';
 import { ChevronRightIcon } from '../../components/icons';
 import { PinnedTextScale, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { formatOutline } from '../../domain/board-format';
 import { formatCount } from '../../domain/text';
-import type { Outline } from '../../domain/types';
 import { MIN_TARGET_SIZE, useLayout } from '../../theme/use-layout';
 import type { Layout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
@@ -16,10 +16,6 @@ import { BaselineTag } from './SessionTags';
 import { useOpenSession } from './use-open-session';
 
 const COLUMN_WIDTH = 256;
-
-export function formatOutline({ outlineWidth, outlineHeight }: Outline): string {
-  return `${outlineWidth} × ${outlineHeight} mm`;
-}
 
 /** The band above the session tabs in a one-column layout, or beside them in a low window. */
 export function BoardSummary({

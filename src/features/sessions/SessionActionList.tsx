@@ -11,12 +11,12 @@ import {
   TrashIcon,
 } from '../../components/icons';
 import { ListRow, ListRowGroup } from '../../components/ListRow';
-import { isArchivable, isAwaitingAdoption } from '../../domain/session-states';
+import { isFinished, isAwaitingAdoption } from '../../domain/session-states';
 import { formatCount } from '../../domain/text';
+import type { SessionView } from '../../storage/session-view';
 import { useLayout } from '../../theme/use-layout';
 import { ProTag } from '../pro/ProTag';
 import { useAppNavigation } from '../shell/routes';
-import type { SessionView } from './session-view';
 import { describeReferences, useSessionActions } from './use-session-actions';
 
 interface SessionActionListProps {
@@ -98,7 +98,7 @@ export function SessionActionList({ view, referenceCount }: SessionActionListPro
           }}
         />
       )}
-      {(isArchived || isArchivable(session)) && (
+      {(isArchived || isFinished(session)) && (
         <ListRow
           icon={isArchived ? ArchiveRestoreIcon : ArchiveIcon}
           label={isArchived ? 'Unarchive' : 'Archive'}

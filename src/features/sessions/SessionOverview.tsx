@@ -5,16 +5,15 @@ import { Button } from '../../components/Button';
 import { CountTiles } from '../../components/CountTiles';
 import { ShieldCheckIcon } from '../../components/icons';
 import { PropertyRow } from '../../components/PropertyRow';
-import { getCountMark, listShownResults } from '../../components/ResultCounts';
-import { STATUS_LABELS } from '../../components/StatusIcon';
 import { Text } from '../../components/Text';
 import { isSealed } from '../../domain/checksum';
 import { formatDateTime } from '../../domain/date-format';
 import { countResults } from '../../domain/measured-points';
 import { isAwaitingAdoption } from '../../domain/session-states';
+import { getCountMark, listShownResults, STATUS_LABELS } from '../../domain/status-labels';
+import type { SessionView } from '../../storage/session-view';
 import { useCommandContext } from '../shell/app-context';
 import { ChecksumPanel } from './ChecksumPanel';
-import type { SessionView } from './session-view';
 import { BaselineTag, StateTag } from './SessionTags';
 import { useSessionActions } from './use-session-actions';
 

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReadingFilterBar } from '../../components/readings/ReadingFilterBar';
@@ -10,21 +10,17 @@ import { countResults } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import { filterMeasuredPoints } from '../../domain/reading-filter';
 import type { ReadingFilter } from '../../domain/reading-filter';
+import type { SessionView } from '../../storage/session-view';
 import { useLayout } from '../../theme/use-layout';
 import { useAppNavigation } from '../shell/routes';
-import type { SessionView } from './session-view';
 
 /** Returns a renderer of read-only rows, each of which opens its point on the map. */
 export function useReadingRenderer(
-  { content, comparison }: SessionView,
+  { content, comparedById }: SessionView,
   layout: 'compact' | 'wide',
 ): (measured: MeasuredPoint) => ReactElement {
   const navigation = useAppNavigation();
   const sessionId = content.session.id;
-  const comparedById = useMemo(
-    () => new Map(comparison?.points.map((compared) => [compared.current.point.id, compared])),
-    [comparison],
-  );
   const openPoint = useCallback(
     (pointId: string) => {
       navigation.navigate('SessionMap', { sessionId, pointId });

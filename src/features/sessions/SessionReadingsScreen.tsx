@@ -3,7 +3,7 @@ import { Screen } from '../../components/Screen';
 import { IntegrityBanner } from '../shell/IntegrityBanner';
 import { QueryScreen } from '../shell/QueryScreen';
 import type { RouteProps } from '../shell/routes';
-import { useSessionView } from './use-session-view';
+import { useSessionView } from '../shell/use-session-view';
 import { SessionReadings } from './SessionReadings';
 
 export function SessionReadingsScreen({

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ChevronRightIcon } from '../../components/icons';
-import { describeCounts, ResultCounts } from '../../components/ResultCounts';
+import { ResultCountList } from '../../components/ResultCountList';
 import { ResultStrip } from '../../components/ResultStrip';
 import { Text } from '../../components/Text';
 import { formatDate } from '../../domain/date-format';
 import type { SessionListItem, SessionSummary } from '../../domain/session-summary';
+import { describeCounts } from '../../domain/status-labels';
 import { formatCount } from '../../domain/text';
 import { createThemedStyles } from '../../theme/use-theme';
 import { BaselineTag, STATE_LABELS } from './SessionTags';
@@ -40,7 +41,7 @@ export function CompactSessionRow({ session }: SessionRowProps): ReactElement {
         <View style={styles.compactStrip}>
           <ResultStrip summary={session.summary} />
         </View>
-        <ResultCounts counts={session.summary.counts} variant="numeric" />
+        <ResultCountList counts={session.summary.counts} variant="numeric" />
       </View>
     </View>
   );
@@ -71,7 +72,7 @@ export function WideSessionRow({ session }: SessionRowProps): ReactElement {
         <ResultStrip summary={summary} />
       </View>
       <View style={styles.countsColumn}>
-        <ResultCounts counts={summary.counts} variant="numeric" />
+        <ResultCountList counts={summary.counts} variant="numeric" />
       </View>
       <Icon icon={ChevronRightIcon} color="textTertiary" />
     </View>

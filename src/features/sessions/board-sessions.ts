@@ -1,17 +1,11 @@
-import { createPointDots, createResultDots } from '../../components/board-map/map-dots';
-import type { MapDot } from '../../components/board-map/map-dots';
-import { listMeasuredPoints } from '../../domain/measured-points';
+import { isFinished } from '../../domain/session-states';
 import type { SessionListItem } from '../../domain/session-summary';
-import type { Board, Session } from '../../domain/types';
+import type { Board } from '../../domain/types';
 import type { Database } from '../../storage/database';
-import { readActivePoints, readBoard, readSessions } from '../../storage/queries';
+import { countActivePoints, readBoard, readSessions } from '../../storage/queries';
 import { readSessionContent } from '../../storage/session-content';
-
-interface BoardPreview {
-  dots: MapDot[];
-  /** The session whose results the dots show; null when they show the board's points. */
-  session: Session | null;
-}
+import { readBoardPreview } from '../shell/board-preview';
+import type { BoardPreview } from '../shell/board-preview';
 
 export interface BoardSessions {
   board: Board;
@@ -30,28 +24,14 @@ export async function readBoardSessions(
   const sessions = await readSessions(database, boardId);
   const baseline = sessions.find(({ isBaseline }) => isBaseline);
   const baselineContent = baseline && (await readSessionContent(database, baseline.id));
-  const latestFinished = sessions.find(({ state }) => state === 'completed' || state === 'adopted');
+  const latestFinished = sessions.find(isFinished);
   return {
     board,
-    pointCount: await database.getTable('testPoints').countMatching({ boardId, archived: false }),
+    pointCount: await countActivePoints(database, boardId),
     sessions,
     baseline: baseline
       ? { session: baseline, isVerified: baselineContent?.integrity === 'verified' }
       : null,
     preview: await readBoardPreview(database, boardId, latestFinished?.id),
   };
-}
-
-/** Shows the results of `sessionId`, or the board's points if that session is absent or failed. */
-export async function readBoardPreview(
-  database: Database,
-  boardId: string,
-  sessionId: string | undefined,
-): Promise<BoardPreview> {
-  const content = sessionId === undefined ? null : await readSessionContent(database, sessionId);
-  if (!content || content.integrity === 'failed') {
-    const points = await readActivePoints(database, boardId);
-    return { dots: createPointDots(points), session: null };
-  }
-  return { dots: createResultDots(listMeasuredPoints(content)), session: content.session };
 }

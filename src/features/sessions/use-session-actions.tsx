@@ -9,10 +9,10 @@ import {
 import { ArchiveIcon, ShieldCheckIcon } from '../../components/icons';
 import { isSealed } from '../../domain/checksum';
 import type { ResultCounts } from '../../domain/measured-points';
-import { isArchivable } from '../../domain/session-states';
+import { isFinished } from '../../domain/session-states';
 import { formatCount } from '../../domain/text';
 import type { SessionHeader } from '../../domain/types';
-import { readDocuments } from '../../storage/documents';
+import { readBaselineHeaders } from '../../storage/queries';
 import { countProtectingReferences } from '../../storage/references';
 import { useRequirePro } from '../pro/use-pro';
 import { useCommandContext } from '../shell/app-context';
@@ -47,7 +47,7 @@ export function useSessionActions(): SessionActions {
   function confirmAdoption(session: SessionHeader, counts: ResultCounts): void {
     runAction('The session couldn’t be adopted', async () => {
       const [baseline] = await database.runExclusive(() =>
-        readDocuments(database, 'sessions', { boardId: session.boardId, isBaseline: true }),
+        readBaselineHeaders(database, session.boardId),
       );
       const choice = await showDialog({
         title: 'Adopt as baseline?',
@@ -118,7 +118,7 @@ export function useSessionActions(): SessionActions {
     const choice = await showDialog({
       title: 'This record can’t be deleted',
       message: `${describeReferences(referenceCount)} — archive instead`,
-      buttons: isArchivable(session)
+      buttons: isFinished(session)
         ? [
             { label: 'Archive', choice: 'archive', variant: 'primary', icon: ArchiveIcon },
             CANCEL_BUTTON,

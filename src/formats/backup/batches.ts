@@ -1,13 +1,7 @@
-/** Called between batches with the finished fraction, 0 to 1. It may yield to the event loop. */
-export type ReportProgress = (fraction: number) => Promise<void>;
+import type { ReportProgress } from '../../domain/progress';
 
 /** Boards, points and readings per batch. A session holds up to 500 points and is a batch alone. */
 export const RECORD_BATCH_SIZE = 100;
-
-/** Maps the progress of one phase to the interval from `start` to `end` of the whole. */
-export function scaleProgress(report: ReportProgress, start: number, end: number): ReportProgress {
-  return (fraction) => report(start + fraction * (end - start));
-}
 
 export function splitIntoBatches<Item>(items: Item[], batchSize = RECORD_BATCH_SIZE): Item[][] {
   return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, batchIndex) =>

@@ -1,7 +1,7 @@
 import stringifyCanonical from 'fast-json-stable-stringify';
+import type { ReportProgress } from '../../domain/progress';
 import type { JsonObject } from './backup-file';
 import { RECORD_BATCH_SIZE, splitIntoBatches } from './batches';
-import type { ReportProgress } from './batches';
 
 interface CanonicalOutput {
   /** Receives whole JSON tokens, so a piece never ends inside a surrogate pair. */

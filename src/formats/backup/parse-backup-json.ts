@@ -1,7 +1,7 @@
 import { TextDecoder, TextEncoder } from '@exodus/bytes/encoding.js';
+import type { ReportProgress } from '../../domain/progress';
 import { MAX_BACKUP_BYTE_COUNT } from './backup-file';
 import type { BackupProblem } from './backup-file';
-import type { ReportProgress } from './batches';
 
 export interface ByteSource {
   byteCount: number;

@@ -1,12 +1,14 @@
 import { computeChecksum, isSealed } from '../../domain/checksum';
 import type { CreateSha256 } from '../../domain/checksum';
 import { evaluateReading } from '../../domain/limits';
+import { scaleProgress } from '../../domain/progress';
+import type { ReportProgress } from '../../domain/progress';
 import { timeSchema } from '../../domain/record-schemas';
 import type { SessionContent } from '../../domain/types';
+import { SESSION_EXPORT_FORMAT } from '../export/session-json';
 import { BACKUP_APP_FORMAT, BACKUP_SCHEMA_VERSION, isJsonObject } from './backup-file';
 import type { BackupContents, BackupProblem, BackupRecords, JsonObject } from './backup-file';
-import { RECORD_BATCH_SIZE, findInBatches, scaleProgress } from './batches';
-import type { ReportProgress } from './batches';
+import { RECORD_BATCH_SIZE, findInBatches } from './batches';
 import { writeCanonicalFile } from './canonical-file';
 import { parseBackupJson } from './parse-backup-json';
 import type { ByteSource } from './parse-backup-json';
@@ -18,7 +20,6 @@ export type BackupReadResult =
   /** `createdAt` is null unless the file is a backup that states a valid time. */
   | { kind: 'refused'; createdAt: string | null; problem: BackupProblem };
 
-const SESSION_EXPORT_FORMAT = 'bench-record-session';
 const ARRAY_NAMES = ['boards', 'testPoints', 'sessions', 'readings'] as const;
 const FIELD_NAMES = ['appFormat', 'schemaVersion', 'createdAt', 'checksum', ...ARRAY_NAMES];
 

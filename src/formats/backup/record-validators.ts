@@ -1,6 +1,7 @@
 import type { AnyObject, ObjectSchema, Schema } from 'yup';
 import { isSealed } from '../../domain/checksum';
-import { findLimitsError } from '../../domain/limits';
+import { findLimitsError, LIMIT_NUMBER_FIELDS, normalizeLimits } from '../../domain/limits';
+import { findPositionError } from '../../domain/point-definition';
 import {
   boardSchema,
   boardSnapshotSchema,
@@ -97,12 +98,10 @@ export function findUnknownField(record: JsonObject, knownNames: string[]): stri
 }
 
 function findPointConflict(point: TestPoint): string | null {
-  const { tolType, nominal, tolValue, minValue, maxValue, x, y } = point;
-  if ((x === null) !== (y === null)) return ' has only one of x and y';
-  const usesTolerance = tolType === 'abs' || tolType === 'pct';
-  const hasUnusedLimit =
-    (!usesTolerance && tolValue !== null) ||
-    (tolType !== 'range' && (minValue !== null || maxValue !== null));
+  const { tolType, nominal } = point;
+  if (findPositionError(point)) return ' has only one of x and y';
+  const normalized = normalizeLimits(point);
+  const hasUnusedLimit = LIMIT_NUMBER_FIELDS.some((field) => normalized[field] !== point[field]);
   // Only the form and the import refuse a percentage of 0: its verdicts are well defined.
   const limits = tolType === 'pct' && nominal === 0 ? { ...point, nominal: 1 } : point;
   return hasUnusedLimit || findLimitsError(limits) ? ' has limits that are not valid' : null;

@@ -1,12 +1,12 @@
 import { TextEncoder } from '@exodus/bytes/encoding.js';
 import { sortById } from '../../domain/checksum';
 import type { CreateSha256 } from '../../domain/checksum';
+import type { ReportProgress, YieldIfDue } from '../../domain/progress';
 import { compareCodeUnits } from '../../domain/text';
 import type { Session, SessionHeader } from '../../domain/types';
 import { BACKUP_APP_FORMAT, BACKUP_SCHEMA_VERSION } from './backup-file';
 import type { BackupRecords, JsonObject } from './backup-file';
 import { splitIntoBatches } from './batches';
-import type { ReportProgress } from './batches';
 import { writeCanonicalFile } from './canonical-file';
 
 /** Snapshots are half of a backup, so each is loaded only while it is being written. */
@@ -116,7 +116,7 @@ async function planFile(
 /** One sort of 200,000 readings blocks for a second, so this sorts 256 buckets by id prefix. */
 async function sortInBuckets<Item extends { id: string }>(
   items: Item[],
-  pause: () => Promise<void>,
+  yieldIfDue: YieldIfDue,
 ): Promise<Item[]> {
   const buckets = new Map<string, Item[]>();
   for (const batch of splitIntoBatches(items)) {
@@ -126,12 +126,12 @@ async function sortInBuckets<Item extends { id: string }>(
       if (bucket) bucket.push(item);
       else buckets.set(prefix, [item]);
     }
-    await pause();
+    await yieldIfDue();
   }
   const sorted: Item[] = [];
   for (const [, bucket] of [...buckets].sort(([left], [right]) => compareCodeUnits(left, right))) {
     for (const item of sortById(bucket)) sorted.push(item);
-    await pause();
+    await yieldIfDue();
   }
   return sorted;
 }

@@ -1,3 +1,4 @@
+import { TextEncoder } from '@exodus/bytes/encoding.js';
 import { formatCompactDate } from '../../domain/date-format';
 import { normalizeText } from '../../domain/text';
 import type { Session } from '../../domain/types';
@@ -18,7 +19,7 @@ export function createExportFileName(
 ): string {
   const boardName = sanitizeName(session.boardSnapshot.name) || 'Board';
   const title = sanitizeName(session.title) || 'Session';
-  // Each name is entitled to half of the bytes, and may use what the other leaves.
+  // Each name is limited to half of the bytes, plus those that the other does not use.
   const boardPart = truncateName(
     boardName,
     Math.max(MAX_NAMES_BYTE_COUNT / 2, MAX_NAMES_BYTE_COUNT - countBytes(title)),

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { formatDecimal } from '../../domain/decimal-format';
+import { formatOptionalDecimal } from '../../domain/decimal-format';
 import { listMeasuredPoints } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import { formatReadingValue } from '../../domain/reading-format';
@@ -25,7 +25,7 @@ function createRow({ point, reading, result }: MeasuredPoint): string[] {
     escapeFormula(point.refDes),
     escapeFormula(point.signalName),
     escapeFormula(point.unit),
-    formatNumber(point.nominal),
+    formatOptionalDecimal(point.nominal),
     point.tolType,
     formatTolerance(point),
     formatReadingValue(reading, point.unit),
@@ -37,12 +37,8 @@ function createRow({ point, reading, result }: MeasuredPoint): string[] {
 /** A range is text, so one with a negative minimum is escaped. */
 function formatTolerance({ tolType, tolValue, minValue, maxValue }: Limits): string {
   return tolType === 'range'
-    ? escapeFormula(`${formatNumber(minValue)}..${formatNumber(maxValue)}`)
-    : formatNumber(tolValue);
-}
-
-function formatNumber(value: number | null): string {
-  return value === null ? '' : formatDecimal(value);
+    ? escapeFormula(`${formatOptionalDecimal(minValue)}..${formatOptionalDecimal(maxValue)}`)
+    : formatOptionalDecimal(tolValue);
 }
 
 /** Papa Parse's `escapeFormulae` option misses multi-line cells and escapes negative numbers. */

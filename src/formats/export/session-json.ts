@@ -2,11 +2,13 @@ import stringifyCanonical from 'fast-json-stable-stringify';
 import { createSessionRecord } from '../../domain/checksum';
 import type { SessionContent } from '../../domain/types';
 
+export const SESSION_EXPORT_FORMAT = 'bench-record-session';
+
 /** Returns the session export: indented, with sorted keys. */
 export function formatSessionJson(content: SessionContent, exportTime: Date): string {
   const { state, isBaseline, checksum } = content.session;
   const canonicalText = stringifyCanonical({
-    appFormat: 'bench-record-session',
+    appFormat: SESSION_EXPORT_FORMAT,
     schemaVersion: 1,
     exportedAt: exportTime.toISOString(),
     state,

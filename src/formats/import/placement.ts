@@ -1,4 +1,4 @@
-import { MAX_OUTLINE_MM } from '../../domain/field-limits';
+import { MAX_OUTLINE_MM, POSITION_DIGIT_COUNT } from '../../domain/field-limits';
 import type { Board, Outline, TestPoint } from '../../domain/types';
 import type { PointRow } from './point-table';
 
@@ -26,7 +26,7 @@ const MIN_MARGIN_MM = 2;
 const MARGIN_SHARE = 0.04;
 /** A smaller gap never separates parked parts from the board. */
 const MIN_OUTLIER_GAP_MM = 50;
-const ROUNDING_STEPS = 1e5;
+const ROUNDING_STEPS = 10 ** POSITION_DIGIT_COUNT;
 
 /**
  * Returns the frame in which the file's `parts` are placed on `board`, or null when they have no

@@ -1,7 +1,7 @@
 import { getDesignatorKey } from '../../domain/designators';
 import { findLimitsError, getBounds } from '../../domain/limits';
-import { isSameDefinition } from '../../domain/point-changes';
-import type { PointDefinition } from '../../domain/point-changes';
+import { DEFAULT_DEFINITION, isSameDefinition } from '../../domain/point-definition';
+import type { PointDefinition } from '../../domain/point-definition';
 import type { Limits, TestPoint } from '../../domain/types';
 import { convertValue } from '../../domain/units';
 import { placePart } from './placement';
@@ -21,22 +21,6 @@ export type PlannedRow = { row: PointRow; definition: PointDefinition } & (
   /** 'conflict': the row's unit, nominal or bound does not fit the limits that the point keeps. */
   | { action: 'update' | 'skip' | 'unchanged' | 'conflict'; existing: TestPoint }
 );
-
-/** Volts are the likeliest unit of a point whose file has no column for one. */
-const NEW_POINT: PointDefinition = {
-  refDes: '',
-  signalName: '',
-  instruction: '',
-  side: 'top',
-  x: null,
-  y: null,
-  unit: 'V',
-  tolType: 'none',
-  nominal: null,
-  tolValue: null,
-  minValue: null,
-  maxValue: null,
-};
 
 /** Decides what importing each of `rows` does. The preview and the command both use it. */
 export function planRows(
@@ -62,7 +46,11 @@ export function planRows(
   return rows.map((row): PlannedRow => {
     const existing = pointsByKey.get(getDesignatorKey(row.refDes));
     if (!existing) {
-      return { row, action: 'add', definition: { ...applyRow(NEW_POINT, row), ...row.limits } };
+      return {
+        row,
+        action: 'add',
+        definition: { ...applyRow(DEFAULT_DEFINITION, row), ...row.limits },
+      };
     }
     const kept = { row, existing, definition: existing };
     if (existingPoints === 'skip') return { ...kept, action: 'skip' };

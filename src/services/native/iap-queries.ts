@@ -26,12 +26,12 @@ const ONE_TIME_IDS = PRODUCT_IDS.filter((productId) => !isSubscription(productId
  * Connects, then runs `query`. Resolves to null when the store is unreachable: the connection is
  * refused, a call throws, or the timeout elapses. The native call cannot be aborted.
  */
-export function runQuery<Result>(
+export function runQuery<Value>(
   { iap }: IapContext,
-  query: () => Promise<Result>,
-): Promise<Result | null> {
+  query: () => Promise<Value>,
+): Promise<Value | null> {
   // Play disconnects at any time, so every operation connects again.
-  async function connectAndQuery(): Promise<Result | null> {
+  async function connectAndQuery(): Promise<Value | null> {
     return (await iap.initConnection()) ? query() : null;
   }
 
@@ -41,7 +41,7 @@ export function runQuery<Result>(
       settleQuery(null);
     });
 
-    function settleQuery(result: Result | null): void {
+    function settleQuery(result: Value | null): void {
       clearTimeout(timer);
       resolve(result);
     }

@@ -1,7 +1,7 @@
 import { errorCodes, isErrorWithCode } from '@react-native-documents/picker';
 
 /** The picker rejects when the user cancels. This resolves to null instead. */
-export async function catchCancellation<Result>(request: Promise<Result>): Promise<Result | null> {
+export async function catchCancellation<Value>(request: Promise<Value>): Promise<Value | null> {
   try {
     return await request;
   } catch (error) {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findPointError } from '../../../src/domain/point-changes';
+import { findPointError } from '../../../src/domain/point-definition';
 import { normalizeText } from '../../../src/domain/text';
 import type { Limits } from '../../../src/domain/types';
 import { formatSessionCsv } from '../../../src/formats/export/session-csv';

@@ -1,12 +1,11 @@
-import { compareByChange } from '../../../domain/comparison';
-import type { ComparedPoint, Comparison, ComparisonCategory } from '../../../domain/comparison';
-import { appendUnit } from '../../../domain/decimal-format';
+import { compareByChange, COMPARISON_CATEGORIES } from '../../../domain/comparison';
+import type { ComparedPoint, Comparison } from '../../../domain/comparison';
 import {
   formatAbsoluteDifference,
   formatPercentDifference,
 } from '../../../domain/difference-format';
 import type { MeasuredPoint } from '../../../domain/measured-points';
-import { formatReadingValue } from '../../../domain/reading-format';
+import { formatValueWithUnit } from '../../../domain/reading-format';
 import type { Session } from '../../../domain/types';
 import type { PageFlow } from './page-flow';
 import {
@@ -33,27 +32,13 @@ const COLUMNS: Column[] = [
   { title: 'NOW', kind: 'text', grow: 0 },
 ];
 
-/** Rows are listed in this order, and then by the size of their change. */
-const CATEGORY_RANKS: Record<ComparisonCategory, number> = {
-  regression: 0,
-  newFailure: 1,
-  stillFailing: 2,
-  fixed: 3,
-  stillPassing: 4,
-  recorded: 5,
-  notCompared: 6,
-  added: 7,
-};
-
 export function drawBaselineTable(
   flow: PageFlow,
   baseline: Session,
   { points, removedPoints }: Comparison,
 ): Promise<void> {
-  const sortedPoints = [...points].sort(
-    (left, right) =>
-      CATEGORY_RANKS[left.category] - CATEGORY_RANKS[right.category] ||
-      compareByChange(left, right),
+  const sortedPoints = COMPARISON_CATEGORIES.flatMap((category) =>
+    points.filter((compared) => compared.category === category).sort(compareByChange),
   );
   return drawTable(flow, {
     title: 'Difference from baseline',
@@ -105,10 +90,9 @@ function createRemovedRow(baseline: MeasuredPoint): Row {
 }
 
 /** The value is written as it was recorded, so it names its unit if that is not `rowUnit`. */
-function createBaselineCell({ point, reading }: MeasuredPoint, rowUnit: string): Cell {
-  const text = formatReadingValue(reading, point.unit);
-  const needsUnit = point.unit !== rowUnit && typeof reading?.value === 'number';
-  return { text: needsUnit ? appendUnit(text, point.unit) : text, style: STYLES.cell };
+function createBaselineCell(baseline: MeasuredPoint, rowUnit: string): Cell {
+  const { unit } = baseline.point;
+  return { text: formatValueWithUnit(baseline, unit === rowUnit ? '' : unit), style: STYLES.cell };
 }
 
 function describeRenaming({ point }: MeasuredPoint, baseline: MeasuredPoint | null): string {

@@ -1,4 +1,4 @@
-import { createGaugeScale } from '../../../domain/gauge-scale';
+import { createGaugeScale, getReadingPosition } from '../../../domain/gauge-scale';
 import type { MeasuredPoint } from '../../../domain/measured-points';
 import type { Result } from '../../../domain/types';
 import type { PageCanvas } from './page-canvas';
@@ -24,9 +24,7 @@ export function createGaugePainter(
 ): Row['drawGauge'] {
   const scale = createGaugeScale(point, baselineValue);
   if (!scale) return undefined;
-  const value = reading?.value ?? null;
-  const valuePosition = value === null ? null : scale.getPosition(value);
-  const position = reading?.overRange ? Infinity : valuePosition;
+  const position = getReadingPosition(scale, reading);
 
   return (page: PageCanvas, left: number, rowCenterY: number, width: number) => {
     const centerY = rowCenterY + 0.3;

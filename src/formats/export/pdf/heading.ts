@@ -1,6 +1,7 @@
 import { formatDateTime } from '../../../domain/date-format';
 import type { ResultCounts } from '../../../domain/measured-points';
-import type { Result, Session } from '../../../domain/types';
+import { getCountMark, listShownResults } from '../../../domain/status-labels';
+import type { Session } from '../../../domain/types';
 import type { PageFlow } from './page-flow';
 import { formatReportTitle } from './page-frame';
 import { COLORS, CONTENT_LEFT, CONTENT_RIGHT, CONTENT_WIDTH, STYLES } from './report-theme';
@@ -64,9 +65,7 @@ function drawTitle(flow: PageFlow, session: Session, widthBesideCounts: number):
 
 /** Draws the counts right-aligned on the baseline `y`. Returns the X at which they start. */
 function drawCounts({ page, fonts, y }: PageFlow, counts: ResultCounts): number {
-  const results: Result[] = ['pass', 'fail', 'missing'];
-  if (counts.recorded > 0) results.push('recorded');
-  const items = results.map((result) => {
+  const items = listShownResults(counts).map((result) => {
     const count = counts[result];
     const nonZeroColor = result === 'fail' ? COLORS.fail : COLORS.text;
     const color = count === 0 ? COLORS.textTertiary : nonZeroColor;
@@ -80,7 +79,7 @@ function drawCounts({ page, fonts, y }: PageFlow, counts: ResultCounts): number 
   const left = items.reduce((x, { width }) => x - width - gap, CONTENT_RIGHT + gap);
   let x = left;
   for (const { result, count, style, label } of items) {
-    page.drawSymbol(result === 'fail' && count === 0 ? 'noFailures' : result, x + 6, y - 3.4, 11.5);
+    page.drawSymbol(getCountMark(result, counts), x + 6, y - 3.4, 11.5);
     const countEnd = page.drawText(String(count), x + 16, y, style);
     x = page.drawText(label, countEnd, y, COUNT_LABEL_STYLE) + gap;
   }

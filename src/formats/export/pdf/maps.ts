@@ -1,5 +1,5 @@
+import { formatOutline } from '../../../domain/board-format';
 import { compareDesignators } from '../../../domain/designators';
-import { formatDecimal } from '../../../domain/decimal-format';
 import type { MeasuredPoint } from '../../../domain/measured-points';
 import type { Outline, Side } from '../../../domain/types';
 import { MAP_OVERHANG, layOutMap } from './map-layout';
@@ -129,13 +129,13 @@ async function drawLargeMap(flow: PageFlow, outline: Outline, layout: MapLayout)
 
 function drawMap(
   page: PageCanvas,
-  { outlineWidth, outlineHeight }: Outline,
+  outline: Outline,
   layout: MapLayout,
   left: number,
   top: number,
 ): void {
   const { side, width, height, pointsPerMm, dots, dotSize, labelStyle } = layout;
-  const size = `${formatDecimal(outlineWidth)} × ${formatDecimal(outlineHeight)} mm`;
+  const size = formatOutline(outline);
   page.drawText(`${SIDE_CAPTIONS[side]} · ${size}`, left, top - MAP_OVERHANG, CAPTION_STYLE);
   const gridLines = [
     ...listGridLines(width, pointsPerMm).map(({ offset }) =>

@@ -1,6 +1,6 @@
+import type { YieldIfDue } from '../../../domain/progress';
 import type { FontSet } from './font-set';
 import { PageCanvas } from './page-canvas';
-import type { YieldIfDue } from './report-input';
 import { CONTENT_BOTTOM, CONTENT_LEFT, CONTENT_RIGHT, CONTENT_TOP, STYLES } from './report-theme';
 import { wrapText } from './text-wrap';
 

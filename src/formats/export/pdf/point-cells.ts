@@ -1,6 +1,7 @@
 import { getStatus } from '../../../domain/measured-points';
 import type { MeasuredPoint } from '../../../domain/measured-points';
 import { formatReadingValue } from '../../../domain/reading-format';
+import { STATUS_LABELS } from '../../../domain/status-labels';
 import { STYLES } from './report-theme';
 import type { Cell, Column } from './table-columns';
 
@@ -37,7 +38,7 @@ export function createReadingCells({ point, reading, result }: MeasuredPoint): [
 export function createResultCell(measured: MeasuredPoint): Cell {
   const status = getStatus(measured);
   return {
-    text: status.charAt(0).toUpperCase() + status.slice(1),
+    text: STATUS_LABELS[status],
     style: status === 'fail' ? STYLES.failedResult : STYLES.result,
     symbol: status,
   };

@@ -1,3 +1,4 @@
+import type { YieldIfDue } from '../../../domain/progress';
 import type { SessionContent } from '../../../domain/types';
 
 export type TextFontName = 'regular' | 'medium' | 'semiBold' | 'mono' | 'monoMedium';
@@ -10,9 +11,6 @@ export interface ReportInput {
   baseline: SessionContent | string | null;
   exportTime: Date;
 }
-
-/** Awaited between the steps of long work, so that the caller can yield to the event loop. */
-export type YieldIfDue = () => Promise<void>;
 
 export interface ReportHost {
   /** Returns the bytes of a TrueType font. */

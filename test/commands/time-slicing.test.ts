@@ -1,4 +1,4 @@
-import { createYielder } from '../../src/commands/cooperative';
+import { createYielder } from '../../src/commands/time-slicing';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { useQuery } from '../shell/use-query';
-import type { Query } from '../shell/use-query';
-import { readSessionView } from './session-view';
-import type { SessionView } from './session-view';
+import { readSessionView } from '../../storage/session-view';
+import type { SessionView } from '../../storage/session-view';
+import { useQuery } from './use-query';
+import type { Query } from './use-query';
 
 export function useSessionView(sessionId: string): Query<SessionView | null> {
   return useQuery(useCallback((database) => readSessionView(database, sessionId), [sessionId]));

@@ -1,13 +1,13 @@
-import { compareSessions } from '../../domain/comparison';
-import type { Comparison } from '../../domain/comparison';
-import { listMeasuredPoints } from '../../domain/measured-points';
-import type { MeasuredPoint } from '../../domain/measured-points';
-import { readBaseline } from '../../storage/baseline';
-import type { Baseline } from '../../storage/baseline';
-import type { Database } from '../../storage/database';
-import { countProtectingReferences } from '../../storage/references';
-import { readSessionContent } from '../../storage/session-content';
-import type { CheckedSession } from '../../storage/session-content';
+import { compareSessions } from '../domain/comparison';
+import type { ComparedPoint, Comparison } from '../domain/comparison';
+import { listMeasuredPoints } from '../domain/measured-points';
+import type { MeasuredPoint } from '../domain/measured-points';
+import { readBaseline } from './baseline';
+import type { Baseline } from './baseline';
+import type { Database } from './database';
+import { countProtectingReferences } from './references';
+import { readSessionContent } from './session-content';
+import type { CheckedSession } from './session-content';
 
 export interface SessionView {
   content: CheckedSession;
@@ -15,6 +15,8 @@ export interface SessionView {
   baseline: Baseline;
   /** Null without an available baseline. */
   comparison: Comparison | null;
+  /** The points of `comparison`, by the id of the current point. */
+  comparedById: ReadonlyMap<string, ComparedPoint>;
 }
 
 export interface SessionDetailData {
@@ -29,11 +31,16 @@ export async function readSessionView(
   const content = await readSessionContent(database, sessionId);
   if (!content) return null;
   const baseline = await readBaseline(database, content.session);
+  const comparison =
+    baseline.kind === 'available' ? compareSessions(content, baseline.content) : null;
   return {
     content,
     measuredPoints: listMeasuredPoints(content),
     baseline,
-    comparison: baseline.kind === 'available' ? compareSessions(content, baseline.content) : null,
+    comparison,
+    comparedById: new Map(
+      comparison?.points.map((compared) => [compared.current.point.id, compared]),
+    ),
   };
 }
 

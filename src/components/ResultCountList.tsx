@@ -1,36 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ResultCounts as Counts } from '../domain/measured-points';
-import type { Result } from '../domain/types';
+import type { ResultCounts } from '../domain/measured-points';
+import { describeCounts, getCountMark, listShownResults } from '../domain/status-labels';
 import { StatusIcon } from './StatusIcon';
-import type { StatusMark } from './StatusIcon';
 import { Text } from './Text';
 
-interface ResultCountsProps {
-  counts: Counts;
+interface ResultCountListProps {
+  counts: ResultCounts;
   /** 'labelled' writes "11 pass"; 'numeric' writes "11". */
   variant?: 'labelled' | 'numeric';
 }
 
-/** The recorded count shows only above zero. */
-export function listShownResults(counts: Counts): Result[] {
-  return counts.recorded > 0
-    ? ['pass', 'fail', 'missing', 'recorded']
-    : ['pass', 'fail', 'missing'];
-}
-
-export function getCountMark(result: Result, counts: Counts): StatusMark {
-  return result === 'fail' && counts.fail === 0 ? 'noFailures' : result;
-}
-
-/** Returns "11 pass, 2 fail, 11 missing". */
-export function describeCounts(counts: Counts): string {
-  return listShownResults(counts)
-    .map((result) => `${counts[result]} ${result}`)
-    .join(', ');
-}
-
-export function ResultCounts({ counts, variant = 'labelled' }: ResultCountsProps): ReactElement {
+export function ResultCountList({
+  counts,
+  variant = 'labelled',
+}: ResultCountListProps): ReactElement {
   return (
     <View accessible aria-label={describeCounts(counts)} style={styles.counts}>
       {listShownResults(counts).map((result) => (

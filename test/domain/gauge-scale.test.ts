@@ -1,6 +1,6 @@
-import { createGaugeScale } from '../../../src/components/readings/gauge-scale';
-import type { Limits } from '../../../src/domain/types';
-import { buildPoint } from '../../support/builders';
+import { createGaugeScale, listLabelledTicks } from '../../src/domain/gauge-scale';
+import type { Limits } from '../../src/domain/types';
+import { buildPoint } from '../support/builders';
 
 function createScale(limits: Partial<Limits>, baselineValue: number | null = null) {
   const range = { tolType: 'range', nominal: null, tolValue: null } as const;
@@ -57,4 +57,26 @@ test('centres a record-only point on its baseline', () => {
 
 test('has no scale for a record-only point without a reference value', () => {
   expect(createScale({ tolType: 'none' })).toBeNull();
+});
+
+test.each([
+  ['all three ticks when they fit', { minValue: 3, nominal: 4, maxValue: 5 }, ['3', '4', '5']],
+  [
+    'only the limits when labels are long',
+    { minValue: -12.6, nominal: -12, maxValue: -11.45 },
+    ['-12.60', '-11.45'],
+  ],
+  [
+    'only the limits when the nominal is near one',
+    { minValue: 0, nominal: 1, maxValue: 9 },
+    ['0', '9'],
+  ],
+  [
+    'both long limits without a nominal',
+    { minValue: -12.6, maxValue: -11.45 },
+    ['-12.60', '-11.45'],
+  ],
+])('labels %s', (_name, limits, expected) => {
+  const ticks = listLabelledTicks(createScale(limits)?.ticks ?? []);
+  expect(ticks.map(({ label }) => label)).toEqual(expected);
 });

@@ -1,3 +1,5 @@
+import type { OnProgress, ReportProgress, YieldIfDue } from '../domain/progress';
+
 /** A slice and the step that overruns it, such as verifying 500 readings, must stay under 100 ms. */
 const TIME_SLICE_MS = 30;
 
@@ -8,7 +10,7 @@ const TIME_SLICE_MS = 30;
  * Android suspends timers while the app is in the background, and the work with them. Do not use
  * it on a path that must finish there, such as saving a reading.
  */
-export function createYielder(): () => Promise<void> {
+export function createYielder(): YieldIfDue {
   let sliceStartTime = Date.now();
   return async function yieldIfDue() {
     if (Date.now() - sliceStartTime < TIME_SLICE_MS) return;
@@ -19,13 +21,8 @@ export function createYielder(): () => Promise<void> {
   };
 }
 
-/** Receives the finished fraction of a long command, 0 to 1. */
-export type OnProgress = (fraction: number) => void;
-
 /** Returns a function to await between steps, which calls `onProgress` and then yields if due. */
-export function createProgressReporter(
-  onProgress: OnProgress,
-): (fraction: number) => Promise<void> {
+export function createProgressReporter(onProgress: OnProgress): ReportProgress {
   const yieldIfDue = createYielder();
   return (fraction) => {
     onProgress(fraction);
