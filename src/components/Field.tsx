@@ -74,7 +74,7 @@ export function Field({
         />
         {suffix}
       </View>
-      {error !== undefined && <FieldError message={error} />}
+      {error !== undefined && <ErrorMessage message={error} />}
     </View>
   );
 }
@@ -87,7 +87,7 @@ export function FieldLabel({ text }: { text: string }): ReactElement {
   );
 }
 
-export function FieldError({ message }: { message: string }): ReactElement {
+function ErrorMessage({ message }: { message: string }): ReactElement {
   const styles = useStyles();
   return (
     <View role="alert" style={styles.error}>

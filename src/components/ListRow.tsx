@@ -19,7 +19,6 @@ interface ListRowProps {
   detail?: string;
   detailColor?: ColorName;
   accessory?: ReactNode;
-  isDisabled?: boolean;
 }
 
 const COLORS: Record<ListRowVariant, { icon: ColorName; label: ColorName }> = {
@@ -37,15 +36,14 @@ export function ListRow({
   detail,
   detailColor = 'textTertiary',
   accessory,
-  isDisabled = false,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const colors = COLORS[isDisabled ? 'unavailable' : variant];
+  const colors = COLORS[variant];
   return (
     <Touchable
       label={detail === undefined ? label : `${label}, ${detail}`}
       onPress={onPress}
-      disabled={isDisabled}
+
       style={styles.row}
     >
       <Icon icon={icon} color={colors.icon} size={19} />
@@ -60,7 +58,7 @@ export function ListRow({
         )}
       </View>
       {accessory}
-      {variant === 'link' && !isDisabled && <Icon icon={ChevronRightIcon} color="textTertiary" />}
+      {variant === 'link' && <Icon icon={ChevronRightIcon} color="textTertiary" />}
     </Touchable>
   );
 }

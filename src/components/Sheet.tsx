@@ -21,14 +21,14 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const TIMING = { duration: 240 };
+export const SHEET_TIMING = { duration: 240 };
 
 /** A modal bottom sheet as tall as its content. Render it after `Screen` while it is open. */
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const animationConfigs = useBottomSheetTimingConfigs(TIMING);
+  const animationConfigs = useBottomSheetTimingConfigs(SHEET_TIMING);
   useHardwareBack(onClose);
   return (
     <View

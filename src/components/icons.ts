@@ -15,7 +15,6 @@ export { default as ChevronUpIcon } from 'lucide-react-native/icons/chevron-up';
 export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
 export { default as CircleEllipsisIcon } from 'lucide-react-native/icons/circle-ellipsis';
 export { default as CircleMinusIcon } from 'lucide-react-native/icons/circle-minus';
-export { default as ClockIcon } from 'lucide-react-native/icons/clock';
 export { default as Columns3Icon } from 'lucide-react-native/icons/columns-3';
 export { default as CopyIcon } from 'lucide-react-native/icons/copy';
 export { default as CopyPlusIcon } from 'lucide-react-native/icons/copy-plus';
@@ -24,7 +23,6 @@ export { default as DatabaseBackupIcon } from 'lucide-react-native/icons/databas
 export { default as DeleteIcon } from 'lucide-react-native/icons/delete';
 export { default as DiamondIcon } from 'lucide-react-native/icons/diamond';
 export { default as DownloadIcon } from 'lucide-react-native/icons/download';
-export { default as ExternalLinkIcon } from 'lucide-react-native/icons/external-link';
 export { default as FileInputIcon } from 'lucide-react-native/icons/file-input';
 export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
 export { default as FlipHorizontal2Icon } from 'lucide-react-native/icons/flip-horizontal-2';
@@ -33,7 +31,6 @@ export { default as GripVerticalIcon } from 'lucide-react-native/icons/grip-vert
 export { default as InfoIcon } from 'lucide-react-native/icons/info';
 export { default as LayersIcon } from 'lucide-react-native/icons/layers';
 export { default as ListIcon } from 'lucide-react-native/icons/list';
-export { default as ListChecksIcon } from 'lucide-react-native/icons/list-checks';
 export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as MapIcon } from 'lucide-react-native/icons/map';
 export { default as Maximize2Icon } from 'lucide-react-native/icons/maximize-2';

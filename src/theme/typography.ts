@@ -38,3 +38,6 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** JetBrains Mono's advance width, as a fraction of the font size. */
+export const MONO_ADVANCE_RATIO = 0.6;

@@ -1,7 +1,5 @@
-'worklet';
-
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
-import { CHARACTER_WIDTH } from './label-layout';
+import { MONO_ADVANCE_RATIO } from '../../theme/typography';
 import type { Vector } from './map-geometry';
 import type { MapFont } from './use-map-fonts';
 
@@ -9,7 +7,7 @@ import type { MapFont } from './use-map-fonts';
 const BASELINE_OFFSET = 0.365;
 
 export function measureText(text: string, font: MapFont): number {
-  return text.length * CHARACTER_WIDTH * font.size;
+  return text.length * MONO_ADVANCE_RATIO * font.size;
 }
 
 /** `start` is the middle of the text's left edge. */

@@ -1,4 +1,4 @@
-'worklet';
+import { MONO_ADVANCE_RATIO } from '../../theme/typography';
 
 import { clamp, inflateRect, projectPosition } from './map-geometry';
 import type { MapFrame, Projection, Rect, Size, Vector } from './map-geometry';
@@ -35,8 +35,6 @@ interface LayoutState {
   labelRects: RectIndex;
 }
 
-/** JetBrains Mono's advance width, in font sizes. */
-export const CHARACTER_WIDTH = 0.6;
 export const LINE_HEIGHT = 1.25;
 /** The size of the caption and the ruler labels. */
 export const SMALL_FONT_SIZE = 9.5;
@@ -76,7 +74,7 @@ export function getHeadline(marker: Marker, isDetailed: boolean): string {
 
 /** Returns the bottom-left corner of `board`, or null if `caption` does not fit the board. */
 export function getCaptionRect(board: Rect, caption: string): Rect | null {
-  const width = caption.length * CHARACTER_WIDTH * SMALL_FONT_SIZE;
+  const width = caption.length * MONO_ADVANCE_RATIO * SMALL_FONT_SIZE;
   if (width + 2 * CAPTION_MARGIN > board.width || board.height < 4 * CAPTION_MARGIN) return null;
   const y = board.y + board.height - CAPTION_MARGIN - SMALL_FONT_SIZE / 2;
   return { x: board.x + CAPTION_MARGIN, y, width, height: SMALL_FONT_SIZE };
@@ -122,7 +120,7 @@ function measureLabel(marker: Marker, isDetailed: boolean, fontSize: number): Si
   const annotationLength = isDetailed ? marker.annotation.length : 0;
   const characterCount = Math.max(getHeadline(marker, isDetailed).length, annotationLength);
   return {
-    width: characterCount * CHARACTER_WIDTH * fontSize,
+    width: characterCount * MONO_ADVANCE_RATIO * fontSize,
     height: (annotationLength > 0 ? 2 : 1) * LINE_HEIGHT * fontSize,
   };
 }

@@ -5,7 +5,7 @@ import type { ComparedPoint } from '../../domain/comparison';
 import { getStatus } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import { formatLimits, formatReadingValue } from '../../domain/reading-format';
-import { useLayout } from '../../theme/use-layout';
+import { MIN_TARGET_SIZE, useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { Icon } from '../Icon';
 import { MessageSquareTextIcon } from '../icons';
@@ -141,7 +141,12 @@ export const ReadingRow = memo(function ReadingRow({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { minHeight: 44, paddingVertical: 3, borderBottomWidth: 1, borderColor: colors.divider },
+  row: {
+    minHeight: MIN_TARGET_SIZE,
+    paddingVertical: 3,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
   compactRow: {
     minHeight: 50,
     flexDirection: 'row',

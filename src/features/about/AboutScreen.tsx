@@ -8,19 +8,15 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../theme/use-theme';
 import { useHasPro } from '../pro/use-pro';
+import { useGoBack } from '../shell/routes';
 import type { RouteProps } from '../shell/routes';
 
 export function AboutScreen({ navigation }: RouteProps<'About'>): ReactElement {
+  const goBack = useGoBack();
   const styles = useStyles();
   const hasPro = useHasPro();
   return (
-    <Screen
-      title="About"
-      frame="panel"
-      onBack={() => {
-        navigation.goBack();
-      }}
-    >
+    <Screen title="About" frame="panel" onBack={goBack}>
       <ScrollView>
         <View style={styles.identity}>
           <Image source={appIcon} aria-hidden style={styles.icon} />

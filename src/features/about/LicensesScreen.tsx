@@ -10,14 +10,15 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../theme/use-theme';
 import { QueryScreen } from '../shell/QueryScreen';
-import type { RouteProps } from '../shell/routes';
+import { useGoBack } from '../shell/routes';
 import { useQuery } from '../shell/use-query';
 import { loadLicenses } from './load-licenses';
 import type { LicenseEntry } from './load-licenses';
 
 const TITLE = 'Open-source licences';
 
-export function LicensesScreen({ navigation }: RouteProps<'Licenses'>): ReactElement {
+export function LicensesScreen(): ReactElement {
+  const goBack = useGoBack();
   const styles = useStyles();
   const query = useQuery(loadLicenses);
   const [openEntry, setOpenEntry] = useState<LicenseEntry | null>(null);
@@ -25,13 +26,7 @@ export function LicensesScreen({ navigation }: RouteProps<'Licenses'>): ReactEle
     <>
       <QueryScreen title={TITLE} frame="panel" query={query}>
         {(entries) => (
-          <Screen
-            title={TITLE}
-            frame="panel"
-            onBack={() => {
-              navigation.goBack();
-            }}
-          >
+          <Screen title={TITLE} frame="panel" onBack={goBack}>
             <FlashList
               data={entries}
               keyExtractor={(entry) => entry.name}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BracesIcon } from '../../components/icons';
+import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { formatDateTime } from '../../domain/date-format';
-import { IconTile } from '../import/IconTile';
 import { formatByteCount } from './backup-text';
 
 interface BackupFileRowProps {

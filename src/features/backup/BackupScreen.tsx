@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { readDeviceOverview } from '../../storage/backup-queries';
 import type { DeviceOverview } from '../../storage/backup-queries';
 import { QueryScreen } from '../shell/QueryScreen';
+import { useGoBack } from '../shell/routes';
 import type { RouteProps } from '../shell/routes';
 import { useAction } from '../shell/use-action';
 import { useQuery } from '../shell/use-query';
@@ -24,6 +25,7 @@ const TITLE = 'Backup & Restore';
 
 /** The flows live above `QueryScreen`, so a failed reload cannot discard a running restore. */
 export function BackupScreen({ navigation }: RouteProps<'Backup'>): ReactElement {
+  const goBack = useGoBack();
   const query = useQuery(readDeviceOverview);
   const { runAction: runBackupAction } = useAction();
   const { runAction: runRestoreAction } = useAction();
@@ -83,10 +85,6 @@ export function BackupScreen({ navigation }: RouteProps<'Backup'>): ReactElement
         </ButtonStack>
       </>
     );
-  }
-
-  function goBack(): void {
-    navigation.goBack();
   }
 
   return (

@@ -4,7 +4,7 @@ import type { BackupResult, DamagedSession, WrittenBackup } from '../../commands
 import { DialogSection } from '../../components/Dialog';
 import { formatCount } from '../../domain/text';
 import { useCommandContext } from '../shell/app-context';
-import { CANCEL_BUTTON, OK_BUTTON, useShowDialog } from '../shell/DialogHost';
+import { CANCEL_BUTTON, useShowDialog } from '../shell/DialogHost';
 import { SessionNames } from './SessionNames';
 import type { RunTask } from './use-long-task';
 
@@ -47,7 +47,6 @@ export function useBackup(runTask: RunTask): BackupFlow {
       await showDialog({
         title: 'This backup would not restore',
         message: `${result.detail} Edit or delete it, then back up again.`,
-        buttons: [OK_BUTTON],
       });
       return;
     }
@@ -85,7 +84,6 @@ export function useBackup(runTask: RunTask): BackupFlow {
         showDialog({
           title: 'The backup couldn’t be shared',
           message: 'Try again, or choose Save to device.',
-          buttons: [OK_BUTTON],
         }),
     );
   }

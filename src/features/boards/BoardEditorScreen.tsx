@@ -19,10 +19,10 @@ import type { Database } from '../../storage/database';
 import { countSessions, readActivePoints, readBoard } from '../../storage/queries';
 import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
-import { useRequirePro } from '../pro/use-pro';
+import { useRunWithPro } from '../pro/use-pro';
 import { useCommandContext } from '../shell/app-context';
 import { QueryScreen } from '../shell/QueryScreen';
-import { useAppNavigation } from '../shell/routes';
+import { useAppNavigation, useGoBack } from '../shell/routes';
 import type { RouteProps } from '../shell/routes';
 import { useAction } from '../shell/use-action';
 import { useDiscardGuard } from '../shell/use-discard-guard';
@@ -41,7 +41,9 @@ const DEFAULT_OUTLINE: Outline = { outlineWidth: 100, outlineHeight: 60 };
 
 export function BoardEditorScreen({ route }: RouteProps<'BoardEditor'>): ReactElement {
   const { boardId } = route.params;
-  const query = useQuery(useCallback((database) => readEditorData(database, boardId), [boardId]));
+  const query = useQuery(
+    useCallback((database) => readBoardEditorData(database, boardId), [boardId]),
+  );
   const title = boardId === undefined ? 'New board' : 'Edit board';
   return (
     <QueryScreen title={title} frame="modal" dismissLabel="Cancel" query={query}>
@@ -50,7 +52,7 @@ export function BoardEditorScreen({ route }: RouteProps<'BoardEditor'>): ReactEl
   );
 }
 
-async function readEditorData(
+async function readBoardEditorData(
   database: Database,
   boardId: string | undefined,
 ): Promise<BoardEditorData | null> {
@@ -75,7 +77,8 @@ function BoardForm(props: BoardEditorData & { title: string }): ReactElement {
   const styles = useStyles();
   const context = useCommandContext();
   const navigation = useAppNavigation();
-  const requirePro = useRequirePro();
+  const goBack = useGoBack();
+  const runWithPro = useRunWithPro();
   const { runAction } = useAction();
   const { isLow } = useLayout();
   const savedOutline = board ?? DEFAULT_OUTLINE;
@@ -102,18 +105,15 @@ function BoardForm(props: BoardEditorData & { title: string }): ReactElement {
 
   const submitForm = handleSubmit(async (values) => {
     const fields = { ...values, ...outline };
-    let result = await (board
-      ? updateBoard(context, board.id, fields)
-      : createBoard(context, fields));
-    if (result.kind === 'proRequired' && (await requirePro())) {
-      result = await createBoard(context, fields);
-    }
+    const result = await runWithPro(() =>
+      board ? updateBoard(context, board.id, fields) : createBoard(context, fields),
+    );
     if (result.kind === 'invalid') {
       for (const { field, message } of result.errors) setError(field, { message });
     }
     if (result.kind !== 'ok') return;
     allowLeaving();
-    navigation.goBack();
+    goBack();
   });
 
   function saveBoard(): void {
@@ -131,9 +131,7 @@ function BoardForm(props: BoardEditorData & { title: string }): ReactElement {
       title={title}
       frame="modal"
       dismissLabel="Cancel"
-      onBack={() => {
-        navigation.goBack();
-      }}
+      onBack={goBack}
       actions={<Button variant="text" label="Save" onPress={saveBoard} />}
     >
       <FormScrollView>

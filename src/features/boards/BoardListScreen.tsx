@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { canCreateBoard } from '../../commands/boards';
-import { Button } from '../../components/Button';
+import { HeaderAction } from '../../components/HeaderAction';
 import { IconButton } from '../../components/IconButton';
 import { DatabaseBackupIcon, InfoIcon, PlusIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
@@ -47,7 +47,6 @@ function BoardList({ overviews, drafts }: BoardListData): ReactElement {
     navigation.navigate('Backup');
   }
 
-  const newBoardProps = { label: 'New board', icon: PlusIcon, onPress: openNewBoard };
   return (
     <Screen
       title="Boards"
@@ -63,11 +62,12 @@ function BoardList({ overviews, drafts }: BoardListData): ReactElement {
       actions={
         <>
           <IconButton label="Backup & Restore" icon={DatabaseBackupIcon} onPress={openBackup} />
-          {size === 'compact' ? (
-            <IconButton {...newBoardProps} />
-          ) : (
-            <Button {...newBoardProps} variant="secondary" />
-          )}
+          <HeaderAction
+            label="New board"
+            icon={PlusIcon}
+            variant="secondary"
+            onPress={openNewBoard}
+          />
         </>
       }
     >

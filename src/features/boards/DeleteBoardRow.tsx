@@ -7,9 +7,9 @@ import { ListRow, ListRowGroup } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/text';
 import type { Board } from '../../domain/types';
-import { describeReferences } from '../sessions/use-session-actions';
 import { useCommandContext } from '../shell/app-context';
-import { CANCEL_BUTTON, OK_BUTTON, useShowDialog } from '../shell/DialogHost';
+import { CANCEL_BUTTON, useShowDialog } from '../shell/DialogHost';
+import { describeReferences } from '../shell/session-messages';
 import { useAction } from '../shell/use-action';
 
 interface DeleteBoardRowProps {
@@ -60,7 +60,6 @@ export function DeleteBoardRow(props: DeleteBoardRowProps): ReactElement {
           ))}
         </DialogSection>
       ),
-      buttons: [OK_BUTTON],
     });
   }
 

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FieldLabel } from '../../components/Field';
+import { RadioChip } from '../../components/RadioChip';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import type { Outline } from '../../domain/types';
-import { MIN_TARGET_SIZE } from '../../theme/use-layout';
-import { createThemedStyles } from '../../theme/use-theme';
 
 interface OutlinePresetsProps {
   outline: Outline;
@@ -20,7 +18,6 @@ const PRESETS = [
 ];
 
 export function OutlinePresets({ outline, onSelect }: OutlinePresetsProps): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.field}>
       <FieldLabel text="Standard sizes" />
@@ -30,20 +27,19 @@ export function OutlinePresets({ outline, onSelect }: OutlinePresetsProps): Reac
           const isSelected =
             outlineWidth === outline.outlineWidth && outlineHeight === outline.outlineHeight;
           return (
-            <Touchable
+            <RadioChip
               key={name}
-              role="radio"
               label={`${name}, ${outlineWidth} by ${outlineHeight} millimetres`}
-              aria-checked={isSelected}
-              onPress={() => {
+              isSelected={isSelected}
+              onSelect={() => {
                 onSelect(preset);
               }}
-              style={[styles.preset, isSelected && styles.selected]}
+              style={styles.preset}
             >
               <Text variant="detail" font="medium" color={isSelected ? 'accent' : 'text'}>
                 {name}
               </Text>
-            </Touchable>
+            </RadioChip>
           );
         })}
       </View>
@@ -51,19 +47,8 @@ export function OutlinePresets({ outline, onSelect }: OutlinePresetsProps): Reac
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   field: { gap: 4 },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  preset: {
-    flexGrow: 1,
-    minHeight: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 8,
-    borderRadius: 8,
-    borderWidth: 1,
-    borderColor: colors.surfaceVariant,
-    backgroundColor: colors.surfaceVariant,
-  },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accentContainer },
-}));
+  preset: { paddingHorizontal: 8 },
+});

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { ListMessage } from '../../components/ListMessage';
 import { ReadingRow } from '../../components/readings/ReadingRow';
-import { Text } from '../../components/Text';
 import type { ComparedPoint } from '../../domain/comparison';
 import { matchesFilter, matchesSearch } from '../../domain/reading-filter';
 import type { CaptureEditor } from './capture-editor';
@@ -81,13 +81,7 @@ export function CaptureList({
           isLoadedRef.current = true;
           revealSelection(false);
         }}
-        ListFooterComponent={
-          footerText === null ? null : (
-            <Text variant="detail" color="textTertiary" style={styles.footer}>
-              {footerText}
-            </Text>
-          )
-        }
+        ListFooterComponent={footerText === null ? null : <ListMessage text={footerText} />}
       />
     </View>
   );
@@ -117,5 +111,4 @@ function CaptureRow({ editor, pointId, ...rowProps }: CaptureRowProps): ReactEle
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  footer: { padding: 32, textAlign: 'center' },
 });

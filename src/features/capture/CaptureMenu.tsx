@@ -22,7 +22,7 @@ interface CaptureMenuProps {
 export function CaptureMenu({ data, actions, onClose }: CaptureMenuProps): ReactElement {
   const { title, boardSnapshot } = data.content.session;
 
-  function closeBefore(action: () => void): () => void {
+  function createMenuHandler(action: () => void): () => void {
     return () => {
       onClose();
       action();
@@ -36,34 +36,39 @@ export function CaptureMenu({ data, actions, onClose }: CaptureMenuProps): React
           variant="link"
           icon={PencilIcon}
           label="Details"
-          onPress={closeBefore(actions.openDetails)}
+          onPress={createMenuHandler(actions.openDetails)}
         />
         <ListRow
           variant="link"
           icon={ArrowLeftRightIcon}
           label="Compare"
-          onPress={closeBefore(actions.openCompare)}
+          onPress={createMenuHandler(actions.openCompare)}
         />
-        <ListRow variant="link" icon={MapIcon} label="Map" onPress={closeBefore(actions.openMap)} />
+        <ListRow
+          variant="link"
+          icon={MapIcon}
+          label="Map"
+          onPress={createMenuHandler(actions.openMap)}
+        />
         <ListRow
           variant="link"
           icon={CrosshairIcon}
           label="Edit the board’s points"
-          onPress={closeBefore(actions.openPointEditor)}
+          onPress={createMenuHandler(actions.openPointEditor)}
         />
         {data.isSnapshotOutdated && (
           <ListRow
             icon={RefreshCwIcon}
             label="Update points"
-            onPress={closeBefore(actions.updatePoints)}
+            onPress={createMenuHandler(actions.updatePoints)}
           />
         )}
-        <ListRow icon={ShareIcon} label="Export" onPress={closeBefore(actions.openExport)} />
+        <ListRow icon={ShareIcon} label="Export" onPress={createMenuHandler(actions.openExport)} />
         <ListRow
           variant="destructive"
           icon={TrashIcon}
           label="Delete draft"
-          onPress={closeBefore(actions.deleteDraft)}
+          onPress={createMenuHandler(actions.deleteDraft)}
         />
       </ListRowGroup>
     </Sheet>

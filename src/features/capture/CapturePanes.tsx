@@ -43,7 +43,7 @@ export function CapturePanes(props: CapturePanesProps): ReactElement {
     ({ isVisible, height }) => isVisible && height >= MIN_SOFT_KEYBOARD_HEIGHT,
   );
   // The menu offers Update points too.
-  const hasRoomForOffer = !hasSoftKeyboard && !(isDense && hasLargeText);
+  const canShowUpdateBanner = !hasSoftKeyboard && !(isDense && hasLargeText);
   const inputRef = useRef<TextInput>(null);
 
   const focusInput = useCallback(() => {
@@ -82,7 +82,7 @@ export function CapturePanes(props: CapturePanesProps): ReactElement {
         <PinnedTextScale>
           <CaptureBanner
             editor={editor}
-            isUpdateOffered={data.isSnapshotOutdated && hasRoomForOffer}
+            isUpdateOffered={data.isSnapshotOutdated && canShowUpdateBanner}
             onUpdatePoints={actions.updatePoints}
           />
           {!hasSoftKeyboard && <CaptureProgress editor={editor} />}

@@ -8,7 +8,7 @@ import { acceptsReadings } from '../../storage/session-content';
 import type { CheckedSession } from '../../storage/session-content';
 import { useCommandContext } from '../shell/app-context';
 import { QueryScreen } from '../shell/QueryScreen';
-import { useAppNavigation } from '../shell/routes';
+import { useAppNavigation, useGoBack } from '../shell/routes';
 import type { RouteProps } from '../shell/routes';
 import { CaptureWorkspace } from './CaptureWorkspace';
 import { createSessionEditor } from './create-session-editor';
@@ -73,14 +73,10 @@ const READ_ONLY_REASONS = {
 
 function ReadOnlyNotice({ content }: { content: CheckedSession }): ReactElement {
   const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const { id: sessionId, title } = content.session;
   return (
-    <Screen
-      title={title}
-      onBack={() => {
-        navigation.goBack();
-      }}
-    >
+    <Screen title={title} onBack={goBack}>
       <EmptyState {...READ_ONLY_REASONS[content.integrity === 'failed' ? 'damaged' : 'finished']}>
         <Button
           label="View session"

@@ -7,10 +7,10 @@ import { comparePoint } from '../../domain/comparison';
 import { formatAbsoluteChange } from '../../domain/difference-format';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import { formatLimits, formatValueWithUnit } from '../../domain/reading-format';
-import { describeUnavailableBaseline } from '../shell/baseline-messages';
+import { describeUnavailableBaseline } from '../shell/session-messages';
 import type { Notice } from './capture-state';
 import { PanelText } from './PanelText';
-import { canUndo, hasMistake } from './point-edit';
+import { canUndo, hasReportableError } from './point-edit';
 import type { PointEdit } from './point-edit';
 import type { CaptureData } from './use-capture-data';
 import { useCaptureLayout } from './use-capture-layout';
@@ -51,7 +51,7 @@ export function ReadingFootnote({ edit, notice, data }: ReadingFootnoteProps): R
 }
 
 function findMessage(edit: PointEdit, { baseline }: CaptureData): Notice | null {
-  if (edit.error !== null && hasMistake(edit)) return { tone: 'error', text: edit.error };
+  if (edit.error !== null && hasReportableError(edit)) return { tone: 'error', text: edit.error };
   if (baseline.kind === 'available' || baseline.kind === 'none') return null;
   return { tone: 'info', text: describeUnavailableBaseline(baseline) };
 }

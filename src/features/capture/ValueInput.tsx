@@ -3,7 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { formatPointName } from '../../domain/measured-points';
-import { TEXT_STYLES } from '../../theme/typography';
+import { MONO_ADVANCE_RATIO, TEXT_STYLES } from '../../theme/typography';
 import { useColors } from '../../theme/use-theme';
 import type { CaptureEditor } from './capture-editor';
 import { HardwareKeyboard } from './hardware-keyboard';
@@ -18,8 +18,6 @@ interface ValueInputProps {
   ref: Ref<TextInput>;
 }
 
-/** Advance width of a JetBrains Mono character, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
 const UNIT_SIZE_RATIO = 0.45;
 /** A longer unit is truncated, so that it does not shrink the value. */
 const MAX_FITTED_UNIT_LENGTH = 5;
@@ -43,7 +41,7 @@ export function ValueInput({
   const columnCount = Math.max(1, text.length);
   const unitColumnCount = Math.min(unit.length, MAX_FITTED_UNIT_LENGTH) * UNIT_SIZE_RATIO;
   const fittedSize =
-    (availableWidth - CARET_WIDTH) / (CHARACTER_WIDTH_RATIO * (columnCount + unitColumnCount));
+    (availableWidth - CARET_WIDTH) / (MONO_ADVANCE_RATIO * (columnCount + unitColumnCount));
   const fontSize = Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, Math.floor(fittedSize)));
   const unitSize = Math.max(MIN_FONT_SIZE, fontSize * UNIT_SIZE_RATIO);
   return (
@@ -83,7 +81,7 @@ export function ValueInput({
         style={[
           styles.input,
           {
-            width: columnCount * fontSize * CHARACTER_WIDTH_RATIO + CARET_WIDTH,
+            width: columnCount * fontSize * MONO_ADVANCE_RATIO + CARET_WIDTH,
             height: lineHeight,
             fontFamily,
             fontSize,

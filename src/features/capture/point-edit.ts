@@ -69,6 +69,6 @@ export function canUndo({ text, entry, originalEntry }: PointEdit): boolean {
 }
 
 /** A lone sign or separator is invalid, but it is the normal start of a number, not a mistake. */
-export function hasMistake({ text, error }: PointEdit): boolean {
+export function hasReportableError({ text, error }: PointEdit): boolean {
   return error !== null && !/^[+-]?[.,]?$/.test(text);
 }

@@ -6,7 +6,7 @@ import { readSessionContent } from '../../storage/session-content';
 import type { CheckedSession } from '../../storage/session-content';
 import { useSessionActions } from '../sessions/use-session-actions';
 import { useCommandContext } from '../shell/app-context';
-import { CANCEL_BUTTON, OK_BUTTON, useShowDialog } from '../shell/DialogHost';
+import { CANCEL_BUTTON, useShowDialog } from '../shell/DialogHost';
 import { useAppNavigation } from '../shell/routes';
 import { useAction } from '../shell/use-action';
 import type { CaptureEditor } from './capture-editor';
@@ -57,13 +57,12 @@ export function useCaptureActions(options: CaptureActionOptions): CaptureActions
         await showDialog({
           title: failureTitle,
           message: `${describeUnsavedReadings(editor.autosave)}. ${STORAGE_ADVICE}`,
-          buttons: [OK_BUTTON],
         });
       }),
     );
   }
 
-  function completeAfter(confirm: () => Promise<boolean>): void {
+  function completeIfConfirmed(confirm: () => Promise<boolean>): void {
     runWhenSaved('The session couldn’t be completed', async () => {
       if (!(await confirm())) return;
       await completeSession(context, sessionId);
@@ -129,10 +128,10 @@ export function useCaptureActions(options: CaptureActionOptions): CaptureActions
       });
     },
     goToNextPoint: () => {
-      if (editor.selectNext() === 'finished') completeAfter(confirmEndOfRun);
+      if (editor.selectNext() === 'finished') completeIfConfirmed(confirmEndOfRun);
     },
     markComplete: () => {
-      completeAfter(confirmMissingReadings);
+      completeIfConfirmed(confirmMissingReadings);
     },
     updatePoints: () => {
       runWhenSaved('The points couldn’t be updated', confirmPointUpdate);

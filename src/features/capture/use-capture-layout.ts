@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useLayout } from '../../theme/use-layout';
 
-const MIN_ROOMY_HEIGHT = 700;
+const MIN_REGULAR_HEIGHT = 700;
 
 export interface CaptureLayout {
   /** The list is beside the input and the keypad, not above them. */
@@ -19,8 +19,8 @@ export function useCaptureLayout(): CaptureLayout {
   const isWide = size !== 'compact' && !isLow;
   return {
     hasTwoPanes: size === 'expanded' || isLow,
-    hasMap: isWide && (size === 'expanded' || height >= MIN_ROOMY_HEIGHT),
+    hasMap: isWide && (size === 'expanded' || height >= MIN_REGULAR_HEIGHT),
     isWide,
-    isDense: height < MIN_ROOMY_HEIGHT,
+    isDense: height < MIN_REGULAR_HEIGHT,
   };
 }

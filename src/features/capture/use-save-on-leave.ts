@@ -8,7 +8,7 @@ import { useAppNavigation } from '../shell/routes';
 import type { Autosave } from './autosave';
 import type { CaptureEditor } from './capture-editor';
 import { describeKeptReading } from './capture-state';
-import { hasMistake } from './point-edit';
+import { hasReportableError } from './point-edit';
 
 export const STORAGE_ADVICE = 'Check that the device has free storage, then retry.';
 
@@ -38,7 +38,7 @@ export function useSaveOnLeave(editor: CaptureEditor): () => Promise<boolean> {
 
   async function confirmLeaving(): Promise<boolean> {
     const { edit } = editor.state;
-    if (edit && hasMistake(edit)) {
+    if (edit && hasReportableError(edit)) {
       const choice = await showDialog({
         title: 'Leave without this reading?',
         message: describeKeptReading(edit),
@@ -69,7 +69,8 @@ export function useSaveOnLeave(editor: CaptureEditor): () => Promise<boolean> {
   // An ordinary pending write does not prevent removal: that would render the navigator on each key.
   const needsConfirmation = useStore(
     editor.store,
-    ({ saveStatus, edit }) => saveStatus === 'failed' || (edit !== null && hasMistake(edit)),
+    ({ saveStatus, edit }) =>
+      saveStatus === 'failed' || (edit !== null && hasReportableError(edit)),
   );
   usePreventRemove(needsConfirmation, ({ data }) => {
     void confirmLeaving().then((isConfirmed) => {

@@ -1,19 +1,18 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { DiamondIcon, MapIcon, ShareIcon, ShieldXIcon } from '../../components/icons';
+import { DiamondIcon, MapIcon, ShieldXIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import type { SessionView } from '../../storage/session-view';
 import { useLayout } from '../../theme/use-layout';
-import { ExportSheet } from '../export/ExportSheet';
-import { describeUnavailableBaseline } from '../shell/baseline-messages';
+import { useExportSheet } from '../export/use-export-sheet';
 import { IntegrityBanner } from '../shell/IntegrityBanner';
 import { QueryScreen } from '../shell/QueryScreen';
-import { useAppNavigation } from '../shell/routes';
+import { useAppNavigation, useGoBack } from '../shell/routes';
 import type { RouteProps } from '../shell/routes';
+import { describeUnavailableBaseline } from '../shell/session-messages';
 import { useSessionView } from '../shell/use-session-view';
 import { ComparisonList } from './ComparisonList';
 import { COMPARISON_PANE_WIDTH, ComparisonHeading, ComparisonPane } from './ComparisonSummary';
@@ -32,12 +31,9 @@ export function CompareScreen({ route }: RouteProps<'Compare'>): ReactElement {
 
 function Compare({ content, baseline, comparison }: SessionView): ReactElement {
   const navigation = useAppNavigation();
-  const [isExportOpen, setIsExportOpen] = useState(false);
+  const goBack = useGoBack();
+  const exportSheet = useExportSheet(content);
   const { session, integrity } = content;
-
-  function goBack(): void {
-    navigation.goBack();
-  }
 
   return (
     <>
@@ -55,14 +51,7 @@ function Compare({ content, baseline, comparison }: SessionView): ReactElement {
                 navigation.push('SessionMap', { sessionId: session.id });
               }}
             />
-            <IconButton
-              label="Export"
-              icon={ShareIcon}
-              isDisabled={integrity === 'failed'}
-              onPress={() => {
-                setIsExportOpen(true);
-              }}
-            />
+            <IconButton {...exportSheet.buttonProps} />
           </>
         }
       >
@@ -80,14 +69,7 @@ function Compare({ content, baseline, comparison }: SessionView): ReactElement {
           <ComparisonLayout comparison={comparison} current={content} baseline={baseline.content} />
         )}
       </Screen>
-      {isExportOpen && (
-        <ExportSheet
-          content={content}
-          onClose={() => {
-            setIsExportOpen(false);
-          }}
-        />
-      )}
+      {exportSheet.sheet}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { StatusIcon } from '../../components/StatusIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { appendUnit } from '../../domain/decimal-format';
-import { useLayout } from '../../theme/use-layout';
+import { MIN_TARGET_SIZE, useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { describeCells } from './comparison-cells';
 import type { ComparisonCells, ComparedValue } from './comparison-cells';
@@ -152,7 +152,7 @@ function ValueWithStatus({ cell, side }: ValueWithStatusProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { justifyContent: 'center', gap: 4, borderBottomWidth: 1, borderColor: colors.divider },
-  wide: { minHeight: 44, paddingHorizontal: 20, paddingVertical: 6 },
+  wide: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 20, paddingVertical: 6 },
   compact: { paddingHorizontal: 16, paddingVertical: 10 },
   failed: { backgroundColor: colors.failContainer },
   header: {

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles, useColors } from '../../theme/use-theme';
@@ -49,9 +50,7 @@ export function ExportFormatRow({
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.tile}>
-        <Icon icon={icon} color={contentColor} size={20} />
-      </View>
+      <IconTile icon={icon} color={contentColor} />
       <View style={styles.texts}>
         <Text font="semiBold" color={contentColor}>
           {title}
@@ -74,14 +73,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 10,
     borderBottomWidth: 1,
     borderColor: colors.divider,
-  },
-  tile: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 8,
-    backgroundColor: colors.surfaceVariant,
   },
   texts: { flex: 1 },
 }));

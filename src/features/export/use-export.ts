@@ -1,9 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { exportSession } from '../../commands/export-session';
-import type { ExportResult } from '../../commands/export-session';
 import type { ExportFormat } from '../../formats/export/file-name';
 import type { OutputFile } from '../../services/file-service';
-import { useRequirePro } from '../pro/use-pro';
+import { useRunWithPro } from '../pro/use-pro';
 import { useCommandContext } from '../shell/app-context';
 
 export type ExportDestination = 'share' | 'save';
@@ -22,7 +21,7 @@ const IDLE: ExportStatus = { kind: 'idle' };
 
 export function useExport(sessionId: string): ExportRunner {
   const context = useCommandContext();
-  const requirePro = useRequirePro();
+  const runWithPro = useRunWithPro();
   const [status, setStatus] = useState<ExportStatus>(IDLE);
   // State updates after the render, which is too late for a double tap.
   const isWritingRef = useRef(false);
@@ -35,17 +34,12 @@ export function useExport(sessionId: string): ExportRunner {
     };
   }, []);
 
-  async function writeFile(format: ExportFormat): Promise<ExportResult> {
-    const result = await exportSession(context, sessionId, format);
-    return result.kind === 'proRequired' && (await requirePro())
-      ? exportSession(context, sessionId, format)
-      : result;
-  }
-
   async function runExport(format: ExportFormat, destination: ExportDestination): Promise<void> {
     isWritingRef.current = true;
     setStatus({ kind: 'writing', format });
-    const result = await writeFile(format).catch(() => null);
+    const result = await runWithPro(() => exportSession(context, sessionId, format)).catch(
+      () => null,
+    );
     isWritingRef.current = false;
     // Closing the sheet cancels the export.
     if (!isMountedRef.current) return;

@@ -18,11 +18,11 @@ import type { ColumnField, PointTable } from '../../formats/import/point-table';
 import { BARE_TOLERANCE_ADVICE } from '../../formats/import/read-limits';
 import { createThemedStyles } from '../../theme/use-theme';
 import { ChoiceField } from './ChoiceField';
-import type { ImportDraft } from './use-import-draft';
+import type { ImportState } from './use-import-state';
 
 interface ColumnsStepProps {
   table: PointTable;
-  draft: ImportDraft;
+  importState: ImportState;
   onDone: () => void;
 }
 
@@ -54,14 +54,14 @@ const EXAMPLE_ROW_COUNT = 20;
 const EXAMPLE_COUNT = 3;
 const MAX_EXAMPLE_LENGTH = 24;
 
-export function ColumnsStep({ table, draft, onDone }: ColumnsStepProps): ReactElement {
+export function ColumnsStep({ table, importState, onDone }: ColumnsStepProps): ReactElement {
   const styles = useStyles();
-  const { options, setOptions } = draft;
+  const { options, setOptions } = importState;
   const { columns } = options;
   const [openEntry, setOpenEntry] = useState<FieldEntry | null>(null);
   const hasBareTolerances =
     options.bareToleranceType !== null ||
-    draft.refusedRows.some(({ reason }) => reason.endsWith(BARE_TOLERANCE_ADVICE));
+    importState.refusedRows.some(({ reason }) => reason.endsWith(BARE_TOLERANCE_ADVICE));
 
   function closeSheet(): void {
     setOpenEntry(null);
@@ -91,10 +91,10 @@ export function ColumnsStep({ table, draft, onDone }: ColumnsStepProps): ReactEl
               message="Every point needs one, such as TP1. The other fields are optional."
             />
           )}
-          {draft.unmatchedLimitColumns.length > 0 && (
+          {importState.unmatchedLimitColumns.length > 0 && (
             <Banner
               title="Some limits may be missing"
-              message={`Not imported: ${draft.unmatchedLimitColumns.map(quoteCell).join(', ')}. Match the columns that you need below.`}
+              message={`Not imported: ${importState.unmatchedLimitColumns.map(quoteCell).join(', ')}. Match the columns that you need below.`}
             />
           )}
           {hasBareTolerances && (
@@ -110,7 +110,7 @@ export function ColumnsStep({ table, draft, onDone }: ColumnsStepProps): ReactEl
             </View>
           )}
           {FIELDS.map((entry) => (
-            <FieldRow
+            <ColumnChoiceRow
               key={entry.field}
               label={entry.label}
               table={table}
@@ -145,14 +145,19 @@ export function ColumnsStep({ table, draft, onDone }: ColumnsStepProps): ReactEl
   );
 }
 
-interface FieldRowProps {
+interface ColumnChoiceRowProps {
   label: string;
   table: PointTable;
   columnIndex: number | undefined;
   onPress: () => void;
 }
 
-function FieldRow({ label, table, columnIndex, onPress }: FieldRowProps): ReactElement {
+function ColumnChoiceRow({
+  label,
+  table,
+  columnIndex,
+  onPress,
+}: ColumnChoiceRowProps): ReactElement {
   const styles = useStyles();
   const title = getColumnTitle(table, columnIndex);
   return (

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { TableIcon } from '../../components/icons';
+import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/text';
 import type { PointTable } from '../../formats/import/point-table';
 import { createThemedStyles } from '../../theme/use-theme';
-import { IconTile } from './IconTile';
 
 interface FileCardProps {
   file: { fileName: string; table: PointTable };

@@ -12,10 +12,10 @@ import type { Side } from '../../domain/types';
 import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { ChoiceField } from './ChoiceField';
-import type { ImportDraft } from './use-import-draft';
+import type { ImportState } from './use-import-state';
 
 interface MapStepProps {
-  draft: ImportDraft;
+  importState: ImportState;
   dots: MapDot[];
   onDone: () => void;
 }
@@ -35,10 +35,10 @@ const FLIP_SEGMENTS = [
   { value: 'flipped', label: 'Flipped' },
 ] as const;
 
-export function MapStep({ draft, dots, onDone }: MapStepProps): ReactElement {
+export function MapStep({ importState, dots, onDone }: MapStepProps): ReactElement {
   const styles = useStyles();
   const { isLow } = useLayout();
-  const { options, request, setOptions } = draft;
+  const { options, request, setOptions } = importState;
   const points = dots.map(({ point }) => point);
   const isTopEmpty = points.length > 0 && points.every((point) => point.side === 'bottom');
   const [chosenSide, setChosenSide] = useState<Side | null>(null);
@@ -48,7 +48,7 @@ export function MapStep({ draft, dots, onDone }: MapStepProps): ReactElement {
   return (
     <Screen
       title="Map"
-      subtitle={formatOutline(draft.outline)}
+      subtitle={formatOutline(importState.outline)}
       frame="modal"
       onBack={onDone}
       footer={<Button label="Done" onPress={onDone} />}
@@ -56,7 +56,7 @@ export function MapStep({ draft, dots, onDone }: MapStepProps): ReactElement {
       <View style={[styles.fill, isLow && styles.row]}>
         <View style={styles.mapArea}>
           <BoardMap
-            outline={draft.outline}
+            outline={importState.outline}
             dots={dots}
             side={side}
             selectedId={selectedId}
@@ -101,7 +101,7 @@ export function MapStep({ draft, dots, onDone }: MapStepProps): ReactElement {
               segments={FLIP_SEGMENTS}
               value={request.flipsBottomX ? 'flipped' : 'asWritten'}
               onChange={(value) => {
-                draft.setChoices({ flipsBottomX: value === 'flipped' });
+                importState.setChoices({ flipsBottomX: value === 'flipped' });
                 setChosenSide('bottom');
               }}
             />

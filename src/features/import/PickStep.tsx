@@ -4,11 +4,11 @@ import type { PickedPointFile } from '../../commands/import-file';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CrosshairIcon, FolderOpenIcon, LayersIcon, TableIcon } from '../../components/icons';
+import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../theme/use-theme';
-import { useAppNavigation } from '../shell/routes';
-import { IconTile } from './IconTile';
+import { useGoBack } from '../shell/routes';
 import { IMPORT_SCREEN_PROPS } from './import-screen-props';
 import { REFUSAL_MESSAGES } from './refusal-messages';
 
@@ -46,13 +46,11 @@ const EXAMPLE_ROWS = [
 
 export function PickStep({ refusal, isPicking, onPickFile }: PickStepProps): ReactElement {
   const styles = useStyles();
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   return (
     <Screen
       {...IMPORT_SCREEN_PROPS}
-      onBack={() => {
-        navigation.goBack();
-      }}
+      onBack={goBack}
       footer={
         <Button
           label={refusal ? 'Choose another file' : 'Choose a file'}

@@ -10,10 +10,10 @@ import { createThemedStyles } from '../../theme/use-theme';
 import { listPreviewItems } from './preview-items';
 import type { PreviewItem } from './preview-items';
 import { CandidateRow, LeftOutRow } from './PreviewRows';
-import type { ImportDraft } from './use-import-draft';
+import type { ImportState } from './use-import-state';
 
 interface PreviewListProps {
-  draft: ImportDraft;
+  importState: ImportState;
   /** Scrolls with the rows. Hidden during a search, so that the results clear the keyboard. */
   children: ReactNode;
 }
@@ -21,14 +21,15 @@ interface PreviewListProps {
 /** A shorter list needs neither search nor Select all. */
 const MIN_SEARCHABLE_COUNT = 8;
 
-export function PreviewList({ draft, children }: PreviewListProps): ReactElement {
+export function PreviewList({ importState, children }: PreviewListProps): ReactElement {
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   const [showsAllRefused, setShowsAllRefused] = useState(false);
-  const items = listPreviewItems(draft, searchText, showsAllRefused);
+  const items = listPreviewItems(importState, searchText, showsAllRefused);
   const shownRows = items.flatMap((item) => (item.type === 'candidate' ? item.planned : []));
-  const areAllSelected = shownRows.every((planned) => draft.selectedRows.has(planned));
-  const isSearchable = draft.testPoints.length + draft.otherParts.length >= MIN_SEARCHABLE_COUNT;
+  const areAllSelected = shownRows.every((planned) => importState.selectedRows.has(planned));
+  const isSearchable =
+    importState.testPoints.length + importState.otherParts.length >= MIN_SEARCHABLE_COUNT;
 
   function renderItem({ item }: { item: PreviewItem }): ReactElement {
     switch (item.type) {
@@ -58,8 +59,8 @@ export function PreviewList({ draft, children }: PreviewListProps): ReactElement
         return (
           <CandidateRow
             planned={item.planned}
-            isSelected={draft.selectedRows.has(item.planned)}
-            onSelect={draft.selectRows}
+            isSelected={importState.selectedRows.has(item.planned)}
+            onSelect={importState.selectRows}
           />
         );
     }
@@ -85,7 +86,7 @@ export function PreviewList({ draft, children }: PreviewListProps): ReactElement
                 label={areAllSelected ? 'Select none' : 'Select all'}
                 isDisabled={shownRows.length === 0}
                 onPress={() => {
-                  draft.selectRows(shownRows, !areAllSelected);
+                  importState.selectRows(shownRows, !areAllSelected);
                 }}
               />
             </View>

@@ -8,6 +8,7 @@ import { formatLimits } from '../../domain/reading-format';
 import type { StatusMark } from '../../domain/status-labels';
 import type { PlannedRow } from '../../formats/import/plan-import';
 import type { RefusedRow } from '../../formats/import/point-table';
+import { MIN_TARGET_SIZE } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 
 interface CandidateRowProps {
@@ -111,7 +112,7 @@ function PointName({
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
-    minHeight: 44,
+    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

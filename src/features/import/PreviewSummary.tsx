@@ -11,11 +11,11 @@ import type { StatusMark } from '../../domain/status-labels';
 import { formatCount } from '../../domain/text';
 import type { Board } from '../../domain/types';
 import { ChoiceField } from './ChoiceField';
-import type { ImportDraft } from './use-import-draft';
+import type { ImportState } from './use-import-state';
 
 interface PreviewSummaryProps {
   board: Board;
-  draft: ImportDraft;
+  importState: ImportState;
   dots: MapDot[];
   onOpenStep: (step: 'columns' | 'map') => void;
 }
@@ -28,12 +28,13 @@ const EXISTING_SEGMENTS = [
 ] as const;
 
 export function PreviewSummary(props: PreviewSummaryProps): ReactElement {
-  const { board, draft, dots, onOpenStep } = props;
-  const { options, outline, request, writtenRows } = draft;
-  const selectedRows = [...draft.selectedRows];
+  const { board, importState, dots, onOpenStep } = props;
+  const { options, outline, request, writtenRows } = importState;
+  const selectedRows = [...importState.selectedRows];
   const existingCount = selectedRows.filter(({ action }) => action !== 'add').length;
   const leftOutCount =
-    draft.refusedRows.length + selectedRows.filter(({ action }) => action === 'conflict').length;
+    importState.refusedRows.length +
+    selectedRows.filter(({ action }) => action === 'conflict').length;
   const bottomCount = writtenRows.filter(({ definition }) => definition.side === 'bottom').length;
   const topCount = writtenRows.length - bottomCount;
   const unplacedCount = writtenRows.filter(({ definition }) => definition.x === null).length;
@@ -102,7 +103,7 @@ export function PreviewSummary(props: PreviewSummaryProps): ReactElement {
           segments={EXISTING_SEGMENTS}
           value={request.existingPoints}
           onChange={(existingPoints) => {
-            draft.setChoices({ existingPoints });
+            importState.setChoices({ existingPoints });
           }}
         />
       )}

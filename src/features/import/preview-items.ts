@@ -2,7 +2,7 @@ import { matchesSearch } from '../../domain/reading-filter';
 import type { PlannedRow } from '../../formats/import/plan-import';
 import type { RefusedRow } from '../../formats/import/point-table';
 import type { ColorName } from '../../theme/colors';
-import type { ImportDraft } from './use-import-draft';
+import type { ImportState } from './use-import-state';
 
 export type PreviewItem = { key: string } & (
   | { type: 'section'; title: string; count: number; color?: ColorName }
@@ -18,7 +18,7 @@ const NO_TEST_POINTS_NOTE =
   'No designator starts with TP, so select the parts to measure. If a placement file omits your test points, export an IPC-D-356 netlist.';
 
 export function listPreviewItems(
-  { refusedRows, testPoints, otherParts }: ImportDraft,
+  { refusedRows, testPoints, otherParts }: ImportState,
   searchText: string,
   showsAllRefused: boolean,
 ): PreviewItem[] {

@@ -2,10 +2,10 @@ import { importPoints } from '../../commands/import-points';
 import type { ImportRequest } from '../../commands/import-points';
 import type { LockedPolicy } from '../../commands/points-commit';
 import { MAX_ACTIVE_POINT_COUNT } from '../../domain/field-limits';
-import { formatCount } from '../../domain/text';
 import { useCommandContext } from '../shell/app-context';
-import { CANCEL_BUTTON, OK_BUTTON, useShowDialog } from '../shell/DialogHost';
+import { useShowDialog } from '../shell/DialogHost';
 import { useAction } from '../shell/use-action';
+import { useConfirmReplacement } from '../shell/use-confirm-replacement';
 
 interface ImportRunner {
   runImport: (request: ImportRequest) => void;
@@ -15,10 +15,11 @@ interface ImportRunner {
 export function useRunImport(boardId: string, onImported: () => void): ImportRunner {
   const context = useCommandContext();
   const showDialog = useShowDialog();
+  const confirmReplacement = useConfirmReplacement('Replace and import');
   const { runAction, isRunning } = useAction();
 
   async function showRefusal(message: string): Promise<void> {
-    await showDialog({ title: 'Nothing was imported', message, buttons: [OK_BUTTON] });
+    await showDialog({ title: 'Nothing was imported', message });
   }
 
   async function submitImport(request: ImportRequest, lockedPolicy: LockedPolicy): Promise<void> {
@@ -33,18 +34,8 @@ export function useRunImport(boardId: string, onImported: () => void): ImportRun
         return showRefusal(`A board holds at most ${MAX_ACTIVE_POINT_COUNT} points.`);
       case 'invalid':
         return showRefusal(`${result.refDes}: ${result.message}`);
-      case 'confirmationRequired': {
-        const choice = await showDialog({
-          title: `Replace ${formatCount(result.lockedCount, 'locked point')}?`,
-          message:
-            'A point in an adopted record can’t be edited, so it is archived and a changed copy replaces it. The record stays as it is.',
-          buttons: [
-            { label: 'Replace and import', choice: 'replace', variant: 'primary' },
-            CANCEL_BUTTON,
-          ],
-        });
-        if (choice) await submitImport(request, choice);
-      }
+      case 'confirmationRequired':
+        if (await confirmReplacement(result.lockedCount)) await submitImport(request, 'replace');
     }
   }
 

@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ListMessage } from '../../components/ListMessage';
 import { ReadingRow } from '../../components/readings/ReadingRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
 import { formatSide } from '../../domain/board-format';
 import type { ComparedPoint } from '../../domain/comparison';
 import type { MeasuredPoint } from '../../domain/measured-points';
@@ -28,11 +27,7 @@ export function MapPointList(props: MapPointListProps): ReactElement {
     <FlashList
       data={items}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <Text variant="detail" color="textTertiary" style={styles.empty}>
-          No points on the {side} side.
-        </Text>
-      }
+      ListEmptyComponent={<ListMessage text={`No points on the ${side} side.`} padding={24} />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyExtractor={(item) => ('title' in item ? item.title : item.point.id)}
       getItemType={(item) => ('title' in item ? 'header' : 'row')}
@@ -69,5 +64,3 @@ function listItems(measuredPoints: readonly MeasuredPoint[], side: Side): ListIt
     .filter(({ rows }) => rows.length > 0)
     .flatMap(({ title, rows }) => [{ title, count: rows.length }, ...rows]);
 }
-
-const styles = StyleSheet.create({ empty: { padding: 24, textAlign: 'center' } });

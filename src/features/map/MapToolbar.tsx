@@ -6,7 +6,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { PinnedTextScale, Text } from '../../components/Text';
 import type { Side } from '../../domain/types';
 import type { SessionView } from '../../storage/session-view';
-import { describeUnavailableBaseline } from '../shell/baseline-messages';
+import { describeUnavailableBaseline } from '../shell/session-messages';
 
 export type MapMode = 'results' | 'difference';
 

@@ -5,6 +5,7 @@ import BottomSheet, {
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { SHEET_TIMING } from '../../components/Sheet';
 import { useHardwareBack } from '../../components/use-hardware-back';
 import { createThemedStyles } from '../../theme/use-theme';
 import { PointDetails } from './PointDetails';
@@ -15,7 +16,6 @@ interface PointSheetProps extends PointDetailsProps {
   restingHeight: number;
 }
 
-const TIMING = { duration: 240 };
 /** Shows the name, the reading and the verdict. */
 const MIN_RESTING_HEIGHT = 160;
 
@@ -23,7 +23,7 @@ const MIN_RESTING_HEIGHT = 160;
 export function PointSheet({ restingHeight, ...details }: PointSheetProps): ReactElement {
   const { isDocked, onClose } = details;
   const styles = useStyles();
-  const animationConfigs = useBottomSheetTimingConfigs(TIMING);
+  const animationConfigs = useBottomSheetTimingConfigs(SHEET_TIMING);
   const snapPoints = useMemo(
     () => [Math.max(restingHeight, MIN_RESTING_HEIGHT), '100%'],
     [restingHeight],

@@ -21,8 +21,8 @@ export interface HistoryPlot {
 
 /** Where the scale starts when the top of the plot holds the OL row. */
 const OVER_RANGE_GAP = 0.25;
-/** The room that an unbounded side of the band gets, in gauge widths. */
-const OPEN_SIDE_ROOM = 0.3;
+/** The extent of an unbounded side of the band, in gauge widths. */
+const UNBOUNDED_SIDE_MARGIN = 0.3;
 /** Keeps the arithmetic finite for a value that is absurdly far from its limits. */
 const MAX_GAUGE_POSITION = 1e15;
 
@@ -47,8 +47,8 @@ export function computeHistoryPlot(
   const minPosition = min && scale.getPosition(min);
   const maxPosition = max && scale.getPosition(max);
   const positions = [...numbers.map(getPosition), ...scale.ticks.map(({ position }) => position)];
-  if (minPosition !== null && !max) positions.push(minPosition + OPEN_SIDE_ROOM);
-  if (maxPosition !== null && !min) positions.push(maxPosition - OPEN_SIDE_ROOM);
+  if (minPosition !== null && !max) positions.push(minPosition + UNBOUNDED_SIDE_MARGIN);
+  if (maxPosition !== null && !min) positions.push(maxPosition - UNBOUNDED_SIDE_MARGIN);
   const highest = Math.max(...positions);
   const span = highest - Math.min(...positions);
   const top = hasOverRange ? OVER_RANGE_GAP : 0;

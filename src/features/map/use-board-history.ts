@@ -9,6 +9,7 @@ import { readBoardHistory } from './read-board-history';
 export function useBoardHistory(session: Session, isNeeded: boolean): Query<BoardHistory> {
   const { database } = useCommandContext();
   const [requestedSession, setRequestedSession] = useState<Session | null>(null);
+  const [attemptCount, setAttemptCount] = useState(0);
   const [query, setQuery] = useState<Query<BoardHistory>>({ status: 'loading' });
   if (isNeeded && !requestedSession) setRequestedSession(session);
 
@@ -18,8 +19,7 @@ export function useBoardHistory(session: Session, isNeeded: boolean): Query<Boar
 
     function retry(): void {
       setQuery({ status: 'loading' });
-      // A new object runs this effect again.
-      setRequestedSession((previous) => previous && { ...previous });
+      setAttemptCount((count) => count + 1);
     }
 
     void readBoardHistory(database, requestedSession, controller.signal)
@@ -33,7 +33,7 @@ export function useBoardHistory(session: Session, isNeeded: boolean): Query<Boar
     return () => {
       controller.abort();
     };
-  }, [database, requestedSession]);
+  }, [database, requestedSession, attemptCount]);
 
   return query;
 }

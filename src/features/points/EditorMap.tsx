@@ -15,10 +15,10 @@ import { listPlaceablePoints } from './editor-data';
 import type { EditorData } from './editor-data';
 import { Note } from './Note';
 import { formatCoordinate } from './point-form';
-import { useDraftDot } from './use-draft-dot';
 import type { EditorState } from './use-editor-state';
 import type { PointActions } from './use-point-actions';
 import { useStableCallback } from './use-stable-callback';
+import { useUnsavedDot } from './use-unsaved-dot';
 
 interface EditorMapProps {
   data: EditorData;
@@ -37,22 +37,24 @@ export function EditorMap(props: EditorMapProps): ReactElement {
   const { data, editor, actions, height, hasRulers, canSelect } = props;
   const { board, activePoints } = data;
   const { mode, form } = editor;
-  const draftDot = useDraftDot(editor, board);
+  const unsavedDot = useUnsavedDot(editor, board);
   const placedPoint = mode.kind === 'place' ? editor.point : undefined;
-  const movablePoint = draftDot ?? placedPoint;
+  const movablePoint = unsavedDot ?? placedPoint;
   const side = movablePoint?.side ?? editor.viewSide;
 
   const shownPoints = useMemo(
     () =>
-      draftDot ? [...activePoints.filter(({ id }) => id !== draftDot.id), draftDot] : activePoints,
-    [activePoints, draftDot],
+      unsavedDot
+        ? [...activePoints.filter(({ id }) => id !== unsavedDot.id), unsavedDot]
+        : activePoints,
+    [activePoints, unsavedDot],
   );
   const dots = useMemo(() => createPointDots(shownPoints), [shownPoints]);
   const mapStyle = useMemo(() => ({ height }), [height]);
 
   const movePoint = useStableCallback(({ x, y }: Position) => {
     if (placedPoint) {
-      actions.move({ ...placedPoint, x, y });
+      actions.savePosition({ ...placedPoint, x, y });
       return;
     }
     form.setValue('x', formatCoordinate(x, board.outlineWidth), { shouldDirty: true });
@@ -61,8 +63,8 @@ export function EditorMap(props: EditorMapProps): ReactElement {
   });
 
   function changeSide(nextSide: Side): void {
-    if (draftDot) form.setValue('side', nextSide, { shouldDirty: true });
-    else if (placedPoint) actions.move({ ...placedPoint, side: nextSide });
+    if (unsavedDot) form.setValue('side', nextSide, { shouldDirty: true });
+    else if (placedPoint) actions.savePosition({ ...placedPoint, side: nextSide });
     editor.setViewSide(nextSide);
   }
 

@@ -4,31 +4,31 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { CopyPlusIcon, TrashIcon } from '../../components/icons';
 import { PinnedTextScale } from '../../components/Text';
-import type { PointDraft } from './point-form';
+import type { OpenForm } from './point-form';
 import type { PointActions } from './use-point-actions';
 
 interface FormButtonsProps {
-  draft: PointDraft;
+  openForm: OpenForm;
   actions: PointActions;
   /** Omitted on a phone, where Cancel is in the header and Save fills the row. */
   onCancel?: () => void;
 }
 
-export function FormButtons({ draft, actions, onCancel }: FormButtonsProps): ReactElement {
+export function FormButtons({ openForm, actions, onCancel }: FormButtonsProps): ReactElement {
   return (
     <PinnedTextScale>
       <View style={styles.buttons}>
         {onCancel && (
           <Button variant="text" label="Cancel" onPress={onCancel} style={styles.cancel} />
         )}
-        {draft.intent === 'edit' && (
+        {openForm.intent === 'edit' && (
           <>
             <IconButton
               label="Delete point"
               icon={TrashIcon}
               color="fail"
               onPress={() => {
-                actions.remove([draft.source]);
+                actions.requestRemoval([openForm.source]);
               }}
             />
             <Button
@@ -36,19 +36,19 @@ export function FormButtons({ draft, actions, onCancel }: FormButtonsProps): Rea
               label="Duplicate"
               icon={CopyPlusIcon}
               onPress={() => {
-                actions.openDuplicate(draft.source);
+                actions.openDuplicate(openForm.source);
               }}
             />
           </>
         )}
-        {draft.intent === 'add' && (
+        {openForm.intent === 'add' && (
           <Button
             variant="secondary"
             label="Save and add another"
             style={!onCancel && styles.fullWidth}
             isDisabled={actions.isRunning}
             onPress={() => {
-              actions.saveDraft('addAnother');
+              actions.savePoint('addAnother');
             }}
           />
         )}
@@ -56,7 +56,7 @@ export function FormButtons({ draft, actions, onCancel }: FormButtonsProps): Rea
           label="Save point"
           isDisabled={actions.isRunning}
           onPress={() => {
-            actions.saveDraft('close');
+            actions.savePoint('close');
           }}
           style={!onCancel && styles.fullWidth}
         />

@@ -11,7 +11,7 @@ import type { EditorLayout } from './editor-layout';
 import { EditorMap } from './EditorMap';
 import { FormButtons } from './FormButtons';
 import { PlacementButtons } from './PlacementButtons';
-import { PointDetails } from './PointDetails';
+import { ReadOnlyPoint } from './ReadOnlyPoint';
 import { PointFields } from './PointFields';
 import type { EditorState } from './use-editor-state';
 import type { PointActions } from './use-point-actions';
@@ -28,11 +28,11 @@ interface MapPaneProps {
  * keyboard moves the map out of the way without a change of layout.
  */
 export function MapPane({ data, editor, actions, layout }: MapPaneProps): ReactElement {
-  const { mode, point, draft, form, closePanel } = editor;
+  const { mode, point, openForm, form, closePanel } = editor;
   const styles = useStyles();
   const gutter = { paddingHorizontal: layout.gutter };
   const detailedPoint = mode.kind === 'detail' && !layout.isCompact ? point : undefined;
-  const hasPanel = draft !== undefined || detailedPoint !== undefined;
+  const hasPanel = openForm !== undefined || detailedPoint !== undefined;
   return (
     <View style={[layout.isSideBySide ? styles.beside : styles.above, hasPanel && styles.surface]}>
       <FormScrollView>
@@ -43,12 +43,12 @@ export function MapPane({ data, editor, actions, layout }: MapPaneProps): ReactE
             actions={actions}
             height={layout.mapHeight}
             hasRulers={!layout.isCompact}
-            canSelect={draft ? draft.intent === 'edit' : mode.kind !== 'place'}
+            canSelect={openForm ? openForm.intent === 'edit' : mode.kind !== 'place'}
           />
         </View>
-        {draft && (
+        {openForm && (
           <View style={[styles.panel, gutter]}>
-            <PointFields form={form} draft={draft} />
+            <PointFields form={form} openForm={openForm} />
           </View>
         )}
         {detailedPoint && (
@@ -59,7 +59,7 @@ export function MapPane({ data, editor, actions, layout }: MapPaneProps): ReactE
               </Text>
               <IconButton label="Close" icon={XIcon} color="textSecondary" onPress={closePanel} />
             </View>
-            <PointDetails data={data} point={detailedPoint} actions={actions} />
+            <ReadOnlyPoint data={data} point={detailedPoint} actions={actions} />
           </View>
         )}
         {layout.isSideBySide && !layout.isCompact && !hasPanel && mode.kind === 'browse' && (
@@ -69,9 +69,9 @@ export function MapPane({ data, editor, actions, layout }: MapPaneProps): ReactE
           </Text>
         )}
       </FormScrollView>
-      {draft && (
+      {openForm && (
         <View style={[styles.footer, gutter]}>
-          <FormButtons draft={draft} actions={actions} onCancel={closePanel} />
+          <FormButtons openForm={openForm} actions={actions} onCancel={closePanel} />
         </View>
       )}
       {mode.kind === 'place' && (

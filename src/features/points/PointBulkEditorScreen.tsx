@@ -12,11 +12,12 @@ import type { BulkEdit } from '../../domain/point-bulk-edit';
 import { formatCount } from '../../domain/text';
 import { createThemedStyles } from '../../theme/use-theme';
 import { useCommandContext } from '../shell/app-context';
-import { CANCEL_BUTTON, OK_BUTTON, useShowDialog } from '../shell/DialogHost';
+import { useShowDialog } from '../shell/DialogHost';
 import { QueryScreen } from '../shell/QueryScreen';
-import { useAppNavigation } from '../shell/routes';
+import { useGoBack } from '../shell/routes';
 import type { RouteProps, Routes } from '../shell/routes';
 import { useAction } from '../shell/use-action';
+import { useConfirmReplacement } from '../shell/use-confirm-replacement';
 import { useDiscardGuard } from '../shell/use-discard-guard';
 import { useQuery } from '../shell/use-query';
 import { createBulkValues, parseBulkValues } from './bulk-form';
@@ -50,8 +51,9 @@ function BulkEditor({ data, params }: BulkEditorProps): ReactElement {
   const styles = useStyles();
   const context = useCommandContext();
   const { decimalSeparator } = context.services;
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const showDialog = useShowDialog();
+  const confirmReplacement = useConfirmReplacement('Replace');
   const { runAction, isRunning } = useAction();
   // Fixed at the first render, so that the preview does not change while the screen closes.
   const [points] = useState(() => data.activePoints.filter(({ id }) => pointIds.includes(id)));
@@ -74,18 +76,12 @@ function BulkEditor({ data, params }: BulkEditorProps): ReactElement {
     const result = await editPoints(context, params, validEdit, lockedPolicy);
     if (result.kind === 'ok') {
       allowLeaving();
-      navigation.goBack();
+      goBack();
     } else if (result.kind === 'confirmationRequired') {
-      const choice = await showDialog({
-        title: `Replace ${formatCount(result.lockedCount, 'locked point')}?`,
-        message:
-          'A point in an adopted record can’t be edited, so it is archived and a changed copy replaces it. The record stays as it is.',
-        buttons: [{ label: 'Replace', choice: 'replace', variant: 'primary' }, CANCEL_BUTTON],
-      });
-      if (choice !== null) await applyEdit(validEdit, choice);
+      if (await confirmReplacement(result.lockedCount)) await applyEdit(validEdit, 'replace');
     } else {
       const message = describeRefusal(result);
-      void showDialog({ title: FAILURE_TITLE, message, buttons: [OK_BUTTON] });
+      void showDialog({ title: FAILURE_TITLE, message });
     }
   }
 
@@ -99,9 +95,7 @@ function BulkEditor({ data, params }: BulkEditorProps): ReactElement {
       title={BULK_EDIT_TITLES[kind]}
       subtitle={`${formatCount(points.length, 'point')} selected`}
       dismissLabel="Cancel"
-      onBack={() => {
-        navigation.goBack();
-      }}
+      onBack={goBack}
       footer={
         <Button
           label={getSubmitLabel(changeCount ?? points.length)}

@@ -1,28 +1,26 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CoverableView } from '../../components/CoverableView';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
+import { HeaderAction } from '../../components/HeaderAction';
 import { FileInputIcon, PlusIcon } from '../../components/icons';
+import { NoPointsState } from '../../components/NoPointsState';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { useHardwareBack } from '../../components/use-hardware-back';
-import { useLayout } from '../../theme/use-layout';
 import { QueryScreen } from '../shell/QueryScreen';
-import { useAppNavigation } from '../shell/routes';
+import { useAppNavigation, useGoBack } from '../shell/routes';
 import type { RouteProps } from '../shell/routes';
 import { useQuery } from '../shell/use-query';
 import { readEditorData } from './editor-data';
 import type { EditorData } from './editor-data';
 import { useEditorLayout } from './editor-layout';
 import { MapPane } from './MapPane';
-import { NoPointsState } from './NoPointsState';
 import { describeCapacity } from './point-messages';
-import { PointDetails } from './PointDetails';
+import { ReadOnlyPoint } from './ReadOnlyPoint';
 import { PointFormScreen } from './PointFormScreen';
 import { PointListPane } from './PointListPane';
 import { SelectionButtons } from './SelectionButtons';
@@ -49,17 +47,18 @@ export function PointEditorScreen({ route }: RouteProps<'PointEditor'>): ReactEl
 function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
   const { board, points, activePoints } = data;
   const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const editor = useEditorState(data, opensNewPoint);
   const actions = usePointActions(data, editor);
-  const { mode, point, draft, closePanel } = editor;
+  const { mode, point, openForm, closePanel } = editor;
   const layout = useEditorLayout(board, mode.kind === 'form' || mode.kind === 'detail');
   const { isCompact, isSideBySide } = layout;
 
-  const coveringDraft = isCompact ? draft : undefined;
+  const coveringForm = isCompact ? openForm : undefined;
   const sheetPoint = isCompact && mode.kind === 'detail' ? point : undefined;
-  // On a phone the list needs the map's room while the user searches or selects.
-  const needsListRoom = isCompact && !isSideBySide && (isKeyboardVisible || mode.kind === 'select');
+  // On a phone the list needs the map's height while the user searches or selects.
+  const isMapHidden = isCompact && !isSideBySide && (isKeyboardVisible || mode.kind === 'select');
 
   function openImport(): void {
     editor.requestMode({ kind: 'browse' }, () => {
@@ -73,9 +72,7 @@ function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
       title: TITLE,
       subtitle: isCompact ? count : `${board.name} · ${count}`,
       backTitle: board.name,
-      onBack: () => {
-        navigation.goBack();
-      },
+      onBack: goBack,
       actions: (
         <>
           <HeaderAction label="Import" icon={FileInputIcon} onPress={openImport} />
@@ -100,7 +97,7 @@ function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
             navigation.navigate('PointBulkEditor', { boardId: board.id, pointIds, kind });
           }}
           onRemove={() => {
-            actions.remove(selectedPoints);
+            actions.requestRemoval(selectedPoints);
           }}
         />
       ),
@@ -114,13 +111,13 @@ function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
   useHardwareBack(mode.kind === 'browse' ? undefined : closePanel);
   return (
     <>
-      <CoverableView isCovered={Boolean(coveringDraft ?? sheetPoint)}>
+      <CoverableView isCovered={Boolean(coveringForm ?? sheetPoint)}>
         <Screen {...screenProps}>
-          {points.length === 0 && !draft ? (
+          {points.length === 0 && !openForm ? (
             <NoPointsState onAdd={actions.openNewPoint} onImport={openImport} />
           ) : (
             <View style={[styles.fill, isSideBySide && styles.sideBySide]}>
-              {!coveringDraft && !needsListRoom && (
+              {!coveringForm && !isMapHidden && (
                 <MapPane data={data} editor={editor} actions={actions} layout={layout} />
               )}
               <View style={isSideBySide ? { width: layout.listWidth } : styles.fill}>
@@ -135,12 +132,12 @@ function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
           )}
         </Screen>
       </CoverableView>
-      {coveringDraft && (
+      {coveringForm && (
         <PointFormScreen
           data={data}
           editor={editor}
           actions={actions}
-          draft={coveringDraft}
+          openForm={coveringForm}
           mapHeight={layout.formMapHeight}
         />
       )}
@@ -150,20 +147,11 @@ function PointEditor({ data, opensNewPoint }: PointEditorProps): ReactElement {
           subtitle={sheetPoint.signalName || undefined}
           onClose={closePanel}
         >
-          <PointDetails data={data} point={sheetPoint} actions={actions} />
+          <ReadOnlyPoint data={data} point={sheetPoint} actions={actions} />
         </Sheet>
       )}
     </>
   );
-}
-
-function HeaderAction(props: {
-  label: string;
-  icon: LucideIcon;
-  onPress: () => void;
-}): ReactElement {
-  const isCompact = useLayout().size === 'compact';
-  return isCompact ? <IconButton {...props} /> : <Button variant="text" {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,25 +6,26 @@ import { FieldCell, FieldRow } from './FieldRow';
 import { LimitsFields } from './LimitsFields';
 import { LimitsSummary } from './LimitsSummary';
 import { Note } from './Note';
-import type { PointDraft } from './point-form';
+import type { OpenForm } from './point-form';
 import type { EditorState } from './use-editor-state';
 
 interface PointFieldsProps {
   form: EditorState['form'];
-  draft: PointDraft;
+  openForm: OpenForm;
   /** A map to show before the position fields, where the layout has none above the form. */
   map?: ReactNode;
 }
 
-export function PointFields({ form, draft, map }: PointFieldsProps): ReactElement {
+export function PointFields({ form, openForm, map }: PointFieldsProps): ReactElement {
   const { control, setFocus } = form;
-  const canReplace = draft.intent === 'duplicate' && draft.initial.refDes === draft.source.refDes;
+  const canReplace =
+    openForm.intent === 'duplicate' && openForm.initial.refDes === openForm.source.refDes;
   return (
     <FormProvider {...form}>
       {canReplace && (
         <Note
           icon={CopyPlusIcon}
-          text={`Keep the designator to replace ${draft.source.refDes} and archive the original, or change it to add a point.`}
+          text={`Keep the designator to replace ${openForm.source.refDes} and archive the original, or change it to add a point.`}
         />
       )}
       <LimitsFields>
@@ -57,7 +58,7 @@ export function PointFields({ form, draft, map }: PointFieldsProps): ReactElemen
           />
         </FieldCell>
       </LimitsFields>
-      <LimitsSummary initial={draft.initial} />
+      <LimitsSummary initial={openForm.initial} />
       {map}
       <FieldRow>
         <FieldCell width={90}>

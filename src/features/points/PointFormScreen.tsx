@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../theme/use-theme';
 import type { EditorData } from './editor-data';
 import { EditorMap } from './EditorMap';
 import { FormButtons } from './FormButtons';
-import type { PointDraft } from './point-form';
+import type { OpenForm } from './point-form';
 import { describeCapacity } from './point-messages';
 import { PointFields } from './PointFields';
 import type { EditorState } from './use-editor-state';
@@ -16,13 +16,13 @@ interface PointFormScreenProps {
   data: EditorData;
   editor: EditorState;
   actions: PointActions;
-  draft: PointDraft;
+  openForm: OpenForm;
   mapHeight: number;
 }
 
 /** The phone's form. It covers the editor instead of being a route, so the two share one state. */
 export function PointFormScreen(props: PointFormScreenProps): ReactElement {
-  const { data, editor, actions, draft, mapHeight } = props;
+  const { data, editor, actions, openForm, mapHeight } = props;
   const styles = useStyles();
   const map = (
     <View style={styles.map}>
@@ -39,16 +39,16 @@ export function PointFormScreen(props: PointFormScreenProps): ReactElement {
   return (
     <View style={styles.overlay}>
       <Screen
-        title={getTitle(draft)}
+        title={getTitle(openForm)}
         subtitle={`${data.board.name} · ${describeCapacity(data.activePoints.length)}`}
         dismissLabel="Cancel"
         onBack={editor.closePanel}
-        footer={<FormButtons draft={draft} actions={actions} />}
+        footer={<FormButtons openForm={openForm} actions={actions} />}
       >
         {/* The key scrolls back to the first field for each further point. */}
-        <FormScrollView key={draft.initial.refDes}>
+        <FormScrollView key={openForm.initial.refDes}>
           <View style={styles.fields}>
-            <PointFields form={editor.form} draft={draft} map={map} />
+            <PointFields form={editor.form} openForm={openForm} map={map} />
           </View>
         </FormScrollView>
       </Screen>
@@ -56,9 +56,9 @@ export function PointFormScreen(props: PointFormScreenProps): ReactElement {
   );
 }
 
-function getTitle(draft: PointDraft): string {
-  if (draft.intent === 'add') return 'New point';
-  return `${draft.intent === 'edit' ? 'Edit' : 'Duplicate'} ${draft.source.refDes}`;
+function getTitle(openForm: OpenForm): string {
+  if (openForm.intent === 'add') return 'New point';
+  return `${openForm.intent === 'edit' ? 'Edit' : 'Duplicate'} ${openForm.source.refDes}`;
 }
 
 const useStyles = createThemedStyles((colors) => ({

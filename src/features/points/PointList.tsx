@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { FlatList, ViewToken } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
-import { Text } from '../../components/Text';
+import { ListMessage } from '../../components/ListMessage';
 import type { TestPoint } from '../../domain/types';
 import { PointColumnTitles } from './PointCells';
 import { PointRow } from './PointRow';
@@ -21,7 +21,7 @@ interface PointListProps {
   /** Defined only during multi-select. */
   checkedDesignators?: ReadonlySet<string>;
   /** Follows the last row, and the list scrolls to it. */
-  draftRow?: ReactElement;
+  unsavedRow?: ReactElement;
   emptyMessage: string;
   onPress: (pointId: string) => void;
   /** Without it the rows cannot be reordered. */
@@ -36,7 +36,7 @@ export const PointList = memo(function PointList({
   metrics,
   highlightedId,
   checkedDesignators,
-  draftRow,
+  unsavedRow,
   emptyMessage,
   onPress,
   onMoveToIndex,
@@ -51,14 +51,14 @@ export const PointList = memo(function PointList({
     visibleIdsRef.current = new Set(viewableItems.map(({ key }) => key));
   });
   const scrollToTarget = useStableCallback(() => {
-    const index = draftRow ? points.length : points.findIndex(({ id }) => id === highlightedId);
+    const index = unsavedRow ? points.length : points.findIndex(({ id }) => id === highlightedId);
     if (index === -1 || visibleIdsRef.current.has(points[index]?.id ?? '')) return;
     const offset = Math.max(0, index - 1) * metrics.height;
     // An animated scroll would mount every row on the way.
     listRef.current?.scrollToOffset({ offset, animated: false });
   });
-  const hasDraftRow = draftRow !== undefined;
-  useEffect(scrollToTarget, [scrollToTarget, highlightedId, hasDraftRow, points.length]);
+  const hasUnsavedRow = unsavedRow !== undefined;
+  useEffect(scrollToTarget, [scrollToTarget, highlightedId, hasUnsavedRow, points.length]);
 
   return (
     <>
@@ -95,21 +95,15 @@ export const PointList = memo(function PointList({
           if (point) onMoveToIndex?.(point.id, to);
         }}
         panGesture={panGesture}
-        onContentSizeChange={hasDraftRow ? scrollToTarget : undefined}
+        onContentSizeChange={hasUnsavedRow ? scrollToTarget : undefined}
         onViewableItemsChanged={storeVisibleIds}
         viewabilityConfig={FULLY_VISIBLE}
         initialNumToRender={16}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListFooterComponent={draftRow}
-        ListEmptyComponent={
-          hasDraftRow ? null : (
-            <Text variant="detail" color="textTertiary" style={styles.emptyMessage}>
-              {emptyMessage}
-            </Text>
-          )
-        }
+        ListFooterComponent={unsavedRow}
+        ListEmptyComponent={hasUnsavedRow ? null : <ListMessage text={emptyMessage} />}
         style={styles.list}
       />
     </>
@@ -119,5 +113,4 @@ export const PointList = memo(function PointList({
 const styles = StyleSheet.create({
   titles: { minHeight: 32 },
   list: { flex: 1 },
-  emptyMessage: { padding: 32, textAlign: 'center' },
 });

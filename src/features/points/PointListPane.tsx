@@ -8,7 +8,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { PinnedTextScale } from '../../components/Text';
 import { matchesSearch } from '../../domain/reading-filter';
 import { createThemedStyles } from '../../theme/use-theme';
-import { DraftRow } from './DraftRow';
+import { UnsavedPointRow } from './UnsavedPointRow';
 import type { EditorData } from './editor-data';
 import { Note } from './Note';
 import { PointList } from './PointList';
@@ -31,7 +31,7 @@ export function PointListPane({
   onPressPoint,
 }: PointListPaneProps): ReactElement {
   const { activePoints, archivedPoints, lockedIds } = data;
-  const { mode, draft, form } = editor;
+  const { mode, openForm, form } = editor;
   const styles = useStyles();
   const metrics = useRowMetrics(width);
   const [searchText, setSearchText] = useState('');
@@ -40,16 +40,16 @@ export function PointListPane({
 
   const checkedDesignators = mode.kind === 'select' ? mode.designators : undefined;
   const hasTabs = archivedPoints.length > 0 && mode.kind !== 'select' && mode.kind !== 'place';
-  const isArchiveShown = hasTabs && !draft && tab === 'archived';
+  const isArchiveShown = hasTabs && !openForm && tab === 'archived';
   const tabPoints = isArchiveShown ? archivedPoints : orderedPoints;
   const shownPoints = useMemo(
     () => tabPoints.filter((point) => matchesSearch(point, searchText)),
     [tabPoints, searchText],
   );
   const canReorder = !isArchiveShown && !checkedDesignators && searchText === '';
-  const isAdding = draft?.intent === 'add';
-  const draftRow = useMemo(
-    () => (isAdding ? <DraftRow control={form.control} metrics={metrics} /> : undefined),
+  const isAdding = openForm?.intent === 'add';
+  const unsavedRow = useMemo(
+    () => (isAdding ? <UnsavedPointRow control={form.control} metrics={metrics} /> : undefined),
     [isAdding, form.control, metrics],
   );
   if (tab === 'archived' && !isArchiveShown) setTab('active');
@@ -120,7 +120,7 @@ export function PointListPane({
         metrics={metrics}
         highlightedId={mode.pointId}
         checkedDesignators={checkedDesignators}
-        draftRow={draftRow}
+        unsavedRow={unsavedRow}
         emptyMessage={searchText === '' ? 'No active points' : 'No point matches this search'}
         onPress={onPressPoint}
         onMoveToIndex={canReorder ? moveToIndex : undefined}

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { RadioChip } from '../../components/RadioChip';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { MIN_TARGET_SIZE } from '../../theme/use-layout';
-import { createThemedStyles } from '../../theme/use-theme';
 
 interface UnitOptionsProps {
   unit: string;
@@ -14,43 +12,28 @@ interface UnitOptionsProps {
 const UNITS = 'V mV µV A mA µA Ω kΩ MΩ mΩ Hz kHz MHz W µF ms µs °C'.split(' ');
 
 export function UnitOptions({ unit, onSelect }: UnitOptionsProps): ReactElement {
-  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label="Common units" style={styles.options}>
       {UNITS.map((option) => (
-        <Touchable
+        <RadioChip
           key={option}
-          role="radio"
           label={option}
-          aria-checked={option === unit}
-          onPress={() => {
+          isSelected={option === unit}
+          onSelect={() => {
             onSelect(option);
           }}
-          style={[styles.option, option === unit && styles.selected]}
+          style={styles.option}
         >
           <Text variant="value" font="monoMedium" color={option === unit ? 'accent' : 'text'}>
             {option}
           </Text>
-        </Touchable>
+        </RadioChip>
       ))}
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   options: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  option: {
-    flexGrow: 1,
-    minWidth: 48,
-    maxWidth: 96,
-    flexBasis: '10%',
-    minHeight: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 8,
-    borderWidth: 1,
-    borderColor: 'transparent',
-    backgroundColor: colors.surfaceVariant,
-  },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accentContainer },
-}));
+  option: { minWidth: 48, maxWidth: 96, flexBasis: '10%' },
+});

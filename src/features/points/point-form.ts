@@ -12,7 +12,7 @@ import { BLANK_LIMITS, createLimitsValues, parseLimitsValues, parseNumber } from
 import type { LimitsFormValues, ParsedNumber } from './limits-form';
 
 /** An open form. `initial` fills its fields, and `source` is the stored point it came from. */
-export type PointDraft =
+export type OpenForm =
   | { intent: 'add'; initial: PointDefinition }
   | { intent: 'edit' | 'duplicate'; initial: PointDefinition; source: TestPoint };
 

@@ -9,13 +9,13 @@ import { useDiscardGuard } from '../shell/use-discard-guard';
 import type { EditorData } from './editor-data';
 import { createResolverResult } from './limits-form';
 import { BLANK_POINT, createPointValues, parsePointValues } from './point-form';
-import type { PointDraft, PointFormValues } from './point-form';
+import type { OpenForm, PointFormValues } from './point-form';
 import { useStableCallback } from './use-stable-callback';
 
 type EditorMode =
   /** 'detail' shows a locked or archived point. 'place' positions unplaced points in turn. */
   | { kind: 'browse' | 'detail' | 'place'; pointId?: string }
-  | { kind: 'form'; pointId?: string; draft: PointDraft }
+  | { kind: 'form'; pointId?: string; openForm: OpenForm }
   /** Designators identify the selection, because a bulk edit gives a locked point a new id. */
   | { kind: 'select'; pointId?: string; designators: ReadonlySet<string> };
 
@@ -23,7 +23,7 @@ export interface EditorState {
   /** `mode.pointId` is highlighted in the list and on the map. */
   mode: EditorMode;
   point: TestPoint | undefined;
-  draft: PointDraft | undefined;
+  openForm: OpenForm | undefined;
   /** Lives above the layouts, so that typed text survives a rotation. */
   form: UseFormReturn<PointFormValues, unknown, PointDefinition>;
   /** The side that the map shows while no point is being edited or placed. */
@@ -37,7 +37,7 @@ export interface EditorState {
 }
 
 export function createAddMode(initial: PointDefinition): EditorMode {
-  return { kind: 'form', draft: { intent: 'add', initial } };
+  return { kind: 'form', openForm: { intent: 'add', initial } };
 }
 
 export function createBlankPoint({ points }: EditorData, side: Side): PointDefinition {
@@ -50,8 +50,8 @@ export function useEditorState(data: EditorData, opensNewPoint: boolean): Editor
     opensNewPoint ? createAddMode(createBlankPoint(data, 'top')) : { kind: 'browse' },
   );
   const [viewSide, setViewSide] = useState(data.activePoints[0]?.side ?? 'top');
-  const draft = mode.kind === 'form' ? mode.draft : undefined;
-  const initial = draft?.initial ?? BLANK_POINT;
+  const openForm = mode.kind === 'form' ? mode.openForm : undefined;
+  const initial = openForm?.initial ?? BLANK_POINT;
 
   const form = useForm<PointFormValues, unknown, PointDefinition>({
     defaultValues: createPointValues(initial, data.board),
@@ -60,16 +60,17 @@ export function useEditorState(data: EditorData, opensNewPoint: boolean): Editor
       const { definition, errors } = parsePointValues(
         values,
         context,
-        listOtherPoints(data, draft),
+        listOtherPoints(data, openForm),
       );
       return createResolverResult(definition, errors);
     },
   });
   const { isDirty } = form.formState;
-  const { confirmDiscard } = useDiscardGuard(draft !== undefined && isDirty);
+  const { confirmDiscard } = useDiscardGuard(openForm !== undefined && isDirty);
 
   function setMode(nextMode: EditorMode): void {
-    if (nextMode.kind === 'form') form.reset(createPointValues(nextMode.draft.initial, data.board));
+    if (nextMode.kind === 'form')
+      form.reset(createPointValues(nextMode.openForm.initial, data.board));
     const nextPoint = data.activePoints.find(({ id }) => id === nextMode.pointId);
     if (nextPoint) setViewSide(nextPoint.side);
     storeMode(nextMode);
@@ -87,12 +88,17 @@ export function useEditorState(data: EditorData, opensNewPoint: boolean): Editor
     requestMode({ kind: 'browse', pointId: mode.pointId });
   });
   const point = data.points.find(({ id }) => id === mode.pointId);
-  return { mode, point, draft, form, viewSide, setViewSide, setMode, requestMode, closePanel };
+  return { mode, point, openForm, form, viewSide, setViewSide, setMode, requestMode, closePanel };
 }
 
 /** An edit may keep its designator, and so may the duplicate that replaces a locked point. */
-function listOtherPoints({ activePoints, lockedIds }: EditorData, draft?: PointDraft): TestPoint[] {
-  if (!draft || draft.intent === 'add') return activePoints;
-  const canKeepDesignator = draft.intent === 'edit' || lockedIds.has(draft.source.id);
-  return canKeepDesignator ? activePoints.filter(({ id }) => id !== draft.source.id) : activePoints;
+function listOtherPoints(
+  { activePoints, lockedIds }: EditorData,
+  openForm?: OpenForm,
+): TestPoint[] {
+  if (!openForm || openForm.intent === 'add') return activePoints;
+  const canKeepDesignator = openForm.intent === 'edit' || lockedIds.has(openForm.source.id);
+  return canKeepDesignator
+    ? activePoints.filter(({ id }) => id !== openForm.source.id)
+    : activePoints;
 }

@@ -13,11 +13,11 @@ import { MAX_ACTIVE_POINT_COUNT } from '../../domain/field-limits';
 import type { PointDefinition } from '../../domain/point-definition';
 import type { TestPoint } from '../../domain/types';
 import { useCommandContext } from '../shell/app-context';
-import { CANCEL_BUTTON, OK_BUTTON, useShowDialog } from '../shell/DialogHost';
+import { CANCEL_BUTTON, useShowDialog } from '../shell/DialogHost';
 import { useAction } from '../shell/use-action';
 import type { EditorData } from './editor-data';
 import { createFollowingPoint } from './point-form';
-import type { PointDraft } from './point-form';
+import type { OpenForm } from './point-form';
 import { BOARD_FULL_MESSAGE, describeRefusal, describeRemoval } from './point-messages';
 import { createAddMode, createBlankPoint } from './use-editor-state';
 import type { EditorState } from './use-editor-state';
@@ -29,23 +29,23 @@ export interface PointActions {
   openPoint: (pointId: string) => void;
   openNewPoint: () => void;
   openDuplicate: (source: TestPoint) => void;
-  saveDraft: (afterSave: 'close' | 'addAnother') => void;
-  move: (point: TestPoint) => void;
-  remove: (points: readonly TestPoint[]) => void;
-  unarchive: (point: TestPoint) => void;
+  savePoint: (afterSave: 'close' | 'addAnother') => void;
+  savePosition: (point: TestPoint) => void;
+  requestRemoval: (points: readonly TestPoint[]) => void;
+  restoreArchived: (point: TestPoint) => void;
 }
 
 /** Connects the editor's controls to the point commands, with their questions and refusals. */
 export function usePointActions(data: EditorData, editor: EditorState): PointActions {
   const { board, points, activePoints, lockedIds } = data;
-  const { mode, draft, form, setMode, requestMode } = editor;
+  const { mode, openForm, form, setMode, requestMode } = editor;
   const context = useCommandContext();
   const showDialog = useShowDialog();
   const { runAction, isRunning } = useAction();
 
   const openPoint = useStableCallback((pointId: string) => {
     const point = points.find(({ id }) => id === pointId);
-    if (!point || (draft && mode.pointId === pointId)) return;
+    if (!point || (openForm && mode.pointId === pointId)) return;
     if (mode.kind === 'select') {
       const designators = new Set(mode.designators);
       if (!designators.delete(point.refDes)) designators.add(point.refDes);
@@ -56,14 +56,14 @@ export function usePointActions(data: EditorData, editor: EditorState): PointAct
     } else if (mode.kind === 'place') {
       setMode({ kind: 'place', pointId });
     } else {
-      const editDraft = { intent: 'edit', initial: point, source: point } as const;
+      const editForm = { intent: 'edit', initial: point, source: point } as const;
       Keyboard.dismiss();
-      requestMode({ kind: 'form', pointId, draft: editDraft });
+      requestMode({ kind: 'form', pointId, openForm: editForm });
     }
   });
 
   function showRefusal(title: string, message: string): void {
-    void showDialog({ title, message, buttons: [OK_BUTTON] });
+    void showDialog({ title, message });
   }
 
   function openNewPoint(): void {
@@ -77,22 +77,22 @@ export function usePointActions(data: EditorData, editor: EditorState): PointAct
 
   function openDuplicate(source: TestPoint): void {
     const refDes = lockedIds.has(source.id) ? source.refDes : proposeDesignator(points);
-    const duplicateDraft = { intent: 'duplicate', initial: { ...source, refDes }, source } as const;
-    requestMode({ kind: 'form', pointId: source.id, draft: duplicateDraft });
+    const duplicateForm = { intent: 'duplicate', initial: { ...source, refDes }, source } as const;
+    requestMode({ kind: 'form', pointId: source.id, openForm: duplicateForm });
   }
 
-  function runSaveCommand(saved: PointDraft, definition: PointDefinition): Promise<PointResult> {
+  function runSaveCommand(saved: OpenForm, definition: PointDefinition): Promise<PointResult> {
     if (saved.intent === 'add') return addPoint(context, board.id, definition);
     const command = saved.intent === 'edit' ? updatePoint : duplicatePoint;
     return command(context, saved.source.id, definition);
   }
 
-  function saveDraft(afterSave: 'close' | 'addAnother'): void {
-    if (!draft) return;
+  function savePoint(afterSave: 'close' | 'addAnother'): void {
+    if (!openForm) return;
     const failureTitle = 'The point wasn’t saved';
     const submit = form.handleSubmit((definition) => {
       runAction(failureTitle, async () => {
-        const result = await runSaveCommand(draft, definition);
+        const result = await runSaveCommand(openForm, definition);
         if (result.kind !== 'ok') {
           showRefusal(failureTitle, describeRefusal(result));
         } else if (afterSave === 'addAnother' && activePoints.length + 1 < MAX_ACTIVE_POINT_COUNT) {
@@ -107,7 +107,7 @@ export function usePointActions(data: EditorData, editor: EditorState): PointAct
     void submit();
   }
 
-  function move(point: TestPoint): void {
+  function savePosition(point: TestPoint): void {
     const failureTitle = `${point.refDes} wasn’t moved`;
     runAction(failureTitle, async () => {
       const result = await movePoint(context, point.id, point);
@@ -131,11 +131,11 @@ export function usePointActions(data: EditorData, editor: EditorState): PointAct
     });
   }
 
-  function remove(removed: readonly TestPoint[]): void {
+  function requestRemoval(removed: readonly TestPoint[]): void {
     void confirmRemoval(removed);
   }
 
-  function unarchive(point: TestPoint): void {
+  function restoreArchived(point: TestPoint): void {
     const failureTitle = `${point.refDes} stays archived`;
     runAction(failureTitle, async () => {
       const result = await unarchivePoint(context, point.id);
@@ -144,5 +144,14 @@ export function usePointActions(data: EditorData, editor: EditorState): PointAct
     });
   }
 
-  return { isRunning, openPoint, openNewPoint, openDuplicate, saveDraft, move, remove, unarchive };
+  return {
+    isRunning,
+    openPoint,
+    openNewPoint,
+    openDuplicate,
+    savePoint,
+    savePosition,
+    requestRemoval,
+    restoreArchived,
+  };
 }

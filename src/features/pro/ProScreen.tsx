@@ -8,6 +8,7 @@ import { ButtonStack } from '../../components/ButtonStack';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { ProductId } from '../../domain/entitlement';
+import { useGoBack } from '../shell/routes';
 import type { RouteProps } from '../shell/routes';
 import { getPurchaseLabel, isChosenProduct } from './plan-text';
 import { ProBenefits } from './ProBenefits';
@@ -19,6 +20,7 @@ import { useStoreActions } from './use-store-actions';
 import { useStoreProducts } from './use-store-products';
 
 export function ProScreen({ navigation, route }: RouteProps<'Pro'>): ReactElement {
+  const goBack = useGoBack();
   const plan = usePlan();
   const actions = useStoreActions();
   const { products, reloadProducts, cancelLoading } = useStoreProducts();
@@ -40,10 +42,6 @@ export function ProScreen({ navigation, route }: RouteProps<'Pro'>): ReactElemen
     if (actions.notice) scrollView.current?.scrollTo({ y: 0, animated: false });
   }, [actions.notice]);
 
-  function closeScreen(): void {
-    navigation.goBack();
-  }
-
   function openPrivacy(): void {
     navigation.navigate('About');
   }
@@ -64,7 +62,7 @@ export function ProScreen({ navigation, route }: RouteProps<'Pro'>): ReactElemen
   }
 
   function renderFooter(): ReactElement {
-    if (hasLifetime) return <Button label="Done" onPress={closeScreen} />;
+    if (hasLifetime) return <Button label="Done" onPress={goBack} />;
     if (actions.isWaiting) return <WaitingButtons onCancel={actions.cancelWaiting} />;
     if (products === null) return <WaitingButtons onCancel={cancelLoading} />;
     return (
@@ -83,13 +81,7 @@ export function ProScreen({ navigation, route }: RouteProps<'Pro'>): ReactElemen
   }
 
   return (
-    <Screen
-      title="Pro"
-      frame="modal"
-      dismissLabel="Close"
-      onBack={closeScreen}
-      footer={renderFooter()}
-    >
+    <Screen title="Pro" frame="modal" dismissLabel="Close" onBack={goBack} footer={renderFooter()}>
       <ScrollView ref={scrollView}>
         {actions.notice && <Banner {...actions.notice} />}
         {isPayingTwice && (

@@ -43,3 +43,16 @@ export function useRequirePro(): () => Promise<boolean> {
     return hasProAccess(state.getState().entitlement, services.getCurrentTime());
   }, [navigation, services, state]);
 }
+
+type RunWithPro = <Outcome extends { kind: string }>(
+  command: () => Promise<Outcome>,
+) => Promise<Outcome>;
+
+/** Returns a function that runs `command`, and runs it again if it required Pro and got it. */
+export function useRunWithPro(): RunWithPro {
+  const requirePro = useRequirePro();
+  return async (command) => {
+    const result = await command();
+    return result.kind === 'proRequired' && (await requirePro()) ? command() : result;
+  };
+}

@@ -45,14 +45,14 @@ export function ChecksumPanel(props: ChecksumPanelProps): ReactElement {
   const [isCopied, setIsCopied] = useState(false);
   const { isNarrow, hasLargeText } = useLayout();
   const hasTwoColumns = isNarrow || hasLargeText;
-  const look = isVerified ? VERIFIED : FAILED;
+  const appearance = isVerified ? VERIFIED : FAILED;
   const CopyStateIcon = isCopied ? CheckIcon : CopyIcon;
   return (
-    <View style={[styles.panel, { borderColor: look.borderColor }]}>
+    <View style={[styles.panel, { borderColor: appearance.borderColor }]}>
       <View style={styles.header}>
-        <look.TitleIcon color={look.titleColor} size={18} strokeWidth={1.75} />
-        <Text variant="label" style={[styles.title, { color: look.titleColor }]}>
-          {look.title}
+        <appearance.TitleIcon color={appearance.titleColor} size={18} strokeWidth={1.75} />
+        <Text variant="label" style={[styles.title, { color: appearance.titleColor }]}>
+          {appearance.title}
         </Text>
         <Touchable
           label={isCopied ? 'Checksum copied' : 'Copy checksum'}
@@ -88,9 +88,9 @@ export function ChecksumPanel(props: ChecksumPanelProps): ReactElement {
           {adoptedAt === null ? '' : `Adopted ${formatDateTime(adoptedAt)}`}
         </Text>
         <View style={styles.verdict}>
-          <look.VerdictIcon color={look.verdictColor} size={14} />
-          <Text variant="caption" font="medium" style={{ color: look.verdictColor }}>
-            {look.verdict}
+          <appearance.VerdictIcon color={appearance.verdictColor} size={14} />
+          <Text variant="caption" font="medium" style={{ color: appearance.verdictColor }}>
+            {appearance.verdict}
           </Text>
         </View>
       </View>

@@ -16,8 +16,9 @@ import { formatCount } from '../../domain/text';
 import type { SessionView } from '../../storage/session-view';
 import { useLayout } from '../../theme/use-layout';
 import { ProTag } from '../pro/ProTag';
-import { useAppNavigation } from '../shell/routes';
-import { describeReferences, useSessionActions } from './use-session-actions';
+import { useAppNavigation, useGoBack } from '../shell/routes';
+import { describeReferences } from '../shell/session-messages';
+import { useSessionActions } from './use-session-actions';
 
 interface SessionActionListProps {
   view: SessionView;
@@ -27,6 +28,7 @@ interface SessionActionListProps {
 export function SessionActionList({ view, referenceCount }: SessionActionListProps): ReactElement {
   const { session, integrity } = view.content;
   const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const actions = useSessionActions();
   const hasReadingsPane = useLayout().size === 'expanded';
   const params = { sessionId: session.id };
@@ -113,9 +115,7 @@ export function SessionActionList({ view, referenceCount }: SessionActionListPro
         variant={referenceCount > 0 ? 'unavailable' : 'destructive'}
         detail={referenceCount > 0 ? describeReferences(referenceCount) : undefined}
         onPress={() => {
-          actions.confirmDeletion(session, () => {
-            navigation.goBack();
-          });
+          actions.confirmDeletion(session, goBack);
         }}
       />
     </ListRowGroup>

@@ -1,18 +1,18 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { HeaderAction } from '../../components/HeaderAction';
 import { IconButton } from '../../components/IconButton';
-import { MapIcon, ShareIcon } from '../../components/icons';
+import { MapIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import { SidePane } from '../../components/SidePane';
 import { readSessionDetail } from '../../storage/session-view';
 import type { SessionDetailData, SessionView } from '../../storage/session-view';
 import { useLayout } from '../../theme/use-layout';
-import { ExportSheet } from '../export/ExportSheet';
+import { useExportSheet } from '../export/use-export-sheet';
 import { IntegrityBanner } from '../shell/IntegrityBanner';
 import { QueryScreen } from '../shell/QueryScreen';
-import { useAppNavigation } from '../shell/routes';
+import { useAppNavigation, useGoBack } from '../shell/routes';
 import type { RouteProps } from '../shell/routes';
 import { useQuery } from '../shell/use-query';
 import { SessionActionList } from './SessionActionList';
@@ -37,25 +37,16 @@ export function SessionDetailScreen({ route }: RouteProps<'SessionDetail'>): Rea
 function SessionDetail({ view, referenceCount }: SessionDetailData): ReactElement {
   const { session, integrity } = view.content;
   const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const { size, gutter } = useLayout();
-  const [isExportOpen, setIsExportOpen] = useState(false);
-  const exportProps = {
-    label: 'Export',
-    icon: ShareIcon,
-    isDisabled: integrity === 'failed',
-    onPress: () => {
-      setIsExportOpen(true);
-    },
-  };
+  const exportSheet = useExportSheet(view.content);
   const actionList = <SessionActionList view={view} referenceCount={referenceCount} />;
   return (
     <>
       <Screen
         title="Session"
         backTitle={session.boardSnapshot.name}
-        onBack={() => {
-          navigation.goBack();
-        }}
+        onBack={goBack}
         actions={
           <>
             <IconButton
@@ -65,14 +56,10 @@ function SessionDetail({ view, referenceCount }: SessionDetailData): ReactElemen
                 navigation.navigate('SessionMap', { sessionId: session.id });
               }}
             />
-            {size === 'compact' ? (
-              <IconButton {...exportProps} />
-            ) : (
-              <Button
-                {...exportProps}
-                variant={integrity === 'verified' ? 'primary' : 'secondary'}
-              />
-            )}
+            <HeaderAction
+              {...exportSheet.buttonProps}
+              variant={integrity === 'verified' ? 'primary' : 'secondary'}
+            />
           </>
         }
       >
@@ -92,14 +79,7 @@ function SessionDetail({ view, referenceCount }: SessionDetailData): ReactElemen
           </ScrollView>
         )}
       </Screen>
-      {isExportOpen && (
-        <ExportSheet
-          content={view.content}
-          onClose={() => {
-            setIsExportOpen(false);
-          }}
-        />
-      )}
+      {exportSheet.sheet}
     </>
   );
 }

@@ -18,7 +18,7 @@ import { readSessionContent } from '../../storage/session-content';
 import { createThemedStyles } from '../../theme/use-theme';
 import { useCommandContext } from '../shell/app-context';
 import { QueryScreen } from '../shell/QueryScreen';
-import { useAppNavigation } from '../shell/routes';
+import { useGoBack } from '../shell/routes';
 import type { RouteProps } from '../shell/routes';
 import { useAction } from '../shell/use-action';
 import { useDiscardGuard } from '../shell/use-discard-guard';
@@ -43,7 +43,7 @@ export function SessionDetailsEditorScreen({
 function SessionDetailsForm({ content }: { content: SessionContent }): ReactElement {
   const styles = useStyles();
   const context = useCommandContext();
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const { runAction } = useAction();
   const { session } = content;
   const { title, serialNumber, operator, instrument, notes } = session;
@@ -59,15 +59,13 @@ function SessionDetailsForm({ content }: { content: SessionContent }): ReactElem
       return;
     }
     allowLeaving();
-    navigation.goBack();
+    goBack();
   });
 
   return (
     <Screen
       {...SCREEN_PROPS}
-      onBack={() => {
-        navigation.goBack();
-      }}
+      onBack={goBack}
       actions={
         <Button
           variant="text"

@@ -5,13 +5,13 @@ import { startSession } from '../../commands/sessions';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { PencilIcon, PlusIcon } from '../../components/icons';
+import { NO_POINTS, NoPointsState } from '../../components/NoPointsState';
 import { Screen } from '../../components/Screen';
 import { useLayout } from '../../theme/use-layout';
-import { NO_POINTS, NoPointsState } from '../points/NoPointsState';
 import { useCommandContext } from '../shell/app-context';
 import { CANCEL_BUTTON, useShowDialog } from '../shell/DialogHost';
 import { QueryScreen } from '../shell/QueryScreen';
-import { useAppNavigation } from '../shell/routes';
+import { useAppNavigation, useGoBack } from '../shell/routes';
 import type { RouteProps } from '../shell/routes';
 import { useAction } from '../shell/use-action';
 import { useQuery } from '../shell/use-query';
@@ -38,6 +38,7 @@ function SessionList(data: BoardSessions): ReactElement {
   const boardId = board.id;
   const context = useCommandContext();
   const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const showDialog = useShowDialog();
   const { runAction } = useAction();
   const { size, isLow } = useLayout();
@@ -76,9 +77,7 @@ function SessionList(data: BoardSessions): ReactElement {
     <Screen
       title={board.name}
       backTitle="Boards"
-      onBack={() => {
-        navigation.goBack();
-      }}
+      onBack={goBack}
       actions={
         <>
           <IconButton

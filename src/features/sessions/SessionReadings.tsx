@@ -2,10 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListMessage } from '../../components/ListMessage';
 import { ReadingFilterBar } from '../../components/readings/ReadingFilterBar';
 import { ReadingRow } from '../../components/readings/ReadingRow';
 import { ReadingTableHeader } from '../../components/readings/ReadingTableHeader';
-import { PinnedTextScale, Text } from '../../components/Text';
+import { PinnedTextScale } from '../../components/Text';
 import { countResults } from '../../domain/measured-points';
 import type { MeasuredPoint } from '../../domain/measured-points';
 import { filterMeasuredPoints } from '../../domain/reading-filter';
@@ -60,11 +61,7 @@ export function SessionReadings({ view }: { view: SessionView }): ReactElement {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => renderReading(item)}
-        ListEmptyComponent={
-          <Text variant="detail" color="textTertiary" style={styles.empty}>
-            No matching readings
-          </Text>
-        }
+        ListEmptyComponent={<ListMessage text="No matching readings" padding={48} />}
       />
     </View>
   );
@@ -72,5 +69,4 @@ export function SessionReadings({ view }: { view: SessionView }): ReactElement {
 
 const styles = StyleSheet.create({
   readings: { flex: 1 },
-  empty: { padding: 48, textAlign: 'center' },
 });

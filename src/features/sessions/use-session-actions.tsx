@@ -10,14 +10,14 @@ import { ArchiveIcon, ShieldCheckIcon } from '../../components/icons';
 import { isSealed } from '../../domain/checksum';
 import type { ResultCounts } from '../../domain/measured-points';
 import { isFinished } from '../../domain/session-states';
-import { formatCount } from '../../domain/text';
 import type { SessionHeader } from '../../domain/types';
 import { readBaselineHeaders } from '../../storage/queries';
 import { countProtectingReferences } from '../../storage/references';
-import { useRequirePro } from '../pro/use-pro';
+import { useRunWithPro } from '../pro/use-pro';
 import { useCommandContext } from '../shell/app-context';
-import { CANCEL_BUTTON, OK_BUTTON, useShowDialog } from '../shell/DialogHost';
+import { CANCEL_BUTTON, useShowDialog } from '../shell/DialogHost';
 import { useAppNavigation } from '../shell/routes';
+import { describeReferences } from '../shell/session-messages';
 import { useAction } from '../shell/use-action';
 import { AdoptionSummary } from './AdoptionSummary';
 
@@ -31,17 +31,13 @@ export interface SessionActions {
   confirmDeletion: (session: SessionHeader, onDeleted?: () => void) => void;
 }
 
-export function describeReferences(referenceCount: number): string {
-  return `Referenced by ${formatCount(referenceCount, 'later session')}`;
-}
-
 /** The session commands with their confirmations and refusals, for every screen that offers them. */
 export function useSessionActions(): SessionActions {
   const context = useCommandContext();
   const { database } = context;
   const navigation = useAppNavigation();
   const showDialog = useShowDialog();
-  const requirePro = useRequirePro();
+  const runWithPro = useRunWithPro();
   const { runAction } = useAction();
 
   function confirmAdoption(session: SessionHeader, counts: ResultCounts): void {
@@ -72,16 +68,13 @@ export function useSessionActions(): SessionActions {
 
   function cloneToDraft({ id }: SessionHeader): void {
     runAction('The session couldn’t be cloned', async () => {
-      let result = await cloneSession(context, id);
-      if (result.kind === 'proRequired' && (await requirePro())) {
-        result = await cloneSession(context, id);
-      }
+      const result = await runWithPro(() => cloneSession(context, id));
       if (result.kind === 'ok') navigation.navigate('Capture', { sessionId: result.sessionId });
       if (result.kind === 'integrityFailed') {
         await showDialog({
           title: 'Record integrity failed',
           message: 'The stored record has been changed or damaged, so it can’t be cloned.',
-          buttons: [OK_BUTTON],
+          buttons: undefined,
         });
       }
     });
@@ -123,7 +116,7 @@ export function useSessionActions(): SessionActions {
             { label: 'Archive', choice: 'archive', variant: 'primary', icon: ArchiveIcon },
             CANCEL_BUTTON,
           ]
-        : [OK_BUTTON],
+        : undefined,
     });
     if (choice === 'archive') await archiveSession(context, session.id);
   }

@@ -7,19 +7,26 @@ import { Button } from '../../components/Button';
 import type { ButtonVariant } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 
+interface DialogButton<Choice> {
+  label: string;
+  choice: Choice | null;
+  variant?: ButtonVariant;
+  icon?: LucideIcon;
+}
+
 interface DialogRequest<Choice> {
   title: string;
   message?: string;
   content?: ReactNode;
-  /** Top to bottom. The variant defaults to 'secondary'. */
-  buttons: { label: string; choice: Choice | null; variant?: ButtonVariant; icon?: LucideIcon }[];
+  /** Top to bottom; only OK by default. The variant defaults to 'secondary'. */
+  buttons?: DialogButton<Choice>[];
 }
 
 /** Resolves to the pressed button's `choice`, or to null when the dialog is dismissed. */
 type ShowDialog = <const Choice>(request: DialogRequest<Choice>) => Promise<Choice | null>;
 
 export const CANCEL_BUTTON = { label: 'Cancel', choice: null } as const;
-export const OK_BUTTON = { label: 'OK', choice: null } as const;
+const OK_BUTTON = { label: 'OK', choice: null } as const;
 
 const DialogContext = createContext<ShowDialog | null>(null);
 
@@ -60,6 +67,7 @@ interface ChoiceDialogProps<Choice> {
 }
 
 function ChoiceDialog<Choice>({ request, onChoose }: ChoiceDialogProps<Choice>): ReactElement {
+  const buttons: DialogButton<Choice>[] = request.buttons ?? [OK_BUTTON];
   return (
     <Dialog
       title={request.title}
@@ -67,7 +75,7 @@ function ChoiceDialog<Choice>({ request, onChoose }: ChoiceDialogProps<Choice>):
       onDismiss={() => {
         onChoose(null);
       }}
-      buttons={request.buttons.map(({ label, choice, variant = 'secondary', icon }) => (
+      buttons={buttons.map(({ label, choice, variant = 'secondary', icon }) => (
         <Button
           key={label}
           label={label}

@@ -5,7 +5,7 @@ import { SearchIcon, TriangleAlertIcon } from '../../components/icons';
 import { LoadingRows } from '../../components/LoadingRows';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../components/Screen';
-import { useAppNavigation } from './routes';
+import { useAppNavigation, useGoBack } from './routes';
 import type { Query } from './use-query';
 
 interface QueryScreenProps<Data> extends Pick<ScreenProps, 'title' | 'frame' | 'dismissLabel'> {
@@ -22,11 +22,8 @@ export function QueryScreen<Data>({
   ...screenProps
 }: QueryScreenProps<Data>): ReactElement {
   const navigation = useAppNavigation();
+  const goBack = useGoBack();
   if (query.status === 'ready' && query.data !== null) return children(query.data);
-
-  function goBack(): void {
-    navigation.goBack();
-  }
 
   return (
     <Screen {...screenProps} onBack={navigation.canGoBack() ? goBack : undefined}>

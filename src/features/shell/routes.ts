@@ -34,3 +34,10 @@ export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Route
 export function useAppNavigation(): NativeStackNavigationProp<Routes> {
   return useNavigation<NativeStackNavigationProp<Routes>>();
 }
+
+export function useGoBack(): () => void {
+  const navigation = useAppNavigation();
+  return () => {
+    navigation.goBack();
+  };
+}

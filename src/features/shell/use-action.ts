@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import { OK_BUTTON, useShowDialog } from './DialogHost';
+import { useShowDialog } from './DialogHost';
 
 interface ActionRunner {
   /** Ignores the call while another action runs. If `action` throws, shows `failureTitle`. */
@@ -24,7 +24,6 @@ export function useAction(): ActionRunner {
           void showDialog({
             title: failureTitle,
             message: 'Nothing was changed. Check that the device has free storage, then try again.',
-            buttons: [OK_BUTTON],
           });
         })
         .finally(() => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { countResults } from '../../../src/domain/measured-points';
 import { getMeasuredPoint, listCurrentPoints } from '../../../src/features/capture/capture-state';
-import { canUndo, hasMistake } from '../../../src/features/capture/point-edit';
+import { canUndo, hasReportableError } from '../../../src/features/capture/point-edit';
 import { openEditor } from './editor-harness';
 
 beforeEach(() => void jest.useFakeTimers());
@@ -100,7 +100,7 @@ describe('invalid text', () => {
   test('a lone minus is not shown as a mistake', () => {
     const { editor } = openEditor(['']);
     editor.pressKey({ kind: 'sign' });
-    expect(hasMistake(editor.state.edit!)).toBe(false);
+    expect(hasReportableError(editor.state.edit!)).toBe(false);
   });
 
   test('a note written over a skipped point does not accept the invalid text', () => {

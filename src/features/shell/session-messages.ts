@@ -1,3 +1,4 @@
+import { formatCount } from '../../domain/text';
 import type { Baseline } from '../../storage/baseline';
 
 /** Tells the user why a session has no baseline values. */
@@ -16,4 +17,8 @@ export function describeUnavailableBaseline(
     case 'failed':
       return `“${baseline.title}” failed its integrity check, so its values are not used.`;
   }
+}
+
+export function describeReferences(referenceCount: number): string {
+  return `Referenced by ${formatCount(referenceCount, 'later session')}`;
 }

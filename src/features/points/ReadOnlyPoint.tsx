@@ -20,14 +20,14 @@ import { Note } from './Note';
 import { formatCoordinate } from './point-form';
 import type { PointActions } from './use-point-actions';
 
-interface PointDetailsProps {
+interface ReadOnlyPointProps {
   data: EditorData;
   point: TestPoint;
   actions: PointActions;
 }
 
 /** A point that cannot be edited, because it is locked or archived, and what can be done instead. */
-export function PointDetails(props: PointDetailsProps): ReactElement {
+export function ReadOnlyPoint(props: ReadOnlyPointProps): ReactElement {
   const { data, point } = props;
   const styles = useStyles();
   return (
@@ -45,7 +45,7 @@ export function PointDetails(props: PointDetailsProps): ReactElement {
   );
 }
 
-function LockedPointActions({ point, actions }: PointDetailsProps): ReactElement {
+function LockedPointActions({ point, actions }: ReadOnlyPointProps): ReactElement {
   return (
     <>
       <Note
@@ -58,7 +58,7 @@ function LockedPointActions({ point, actions }: PointDetailsProps): ReactElement
             variant="secondary"
             label="Archive"
             onPress={() => {
-              actions.remove([point]);
+              actions.requestRemoval([point]);
             }}
           />
         </FieldCell>
@@ -76,7 +76,7 @@ function LockedPointActions({ point, actions }: PointDetailsProps): ReactElement
   );
 }
 
-function ArchivedPointActions({ data, point, actions }: PointDetailsProps): ReactElement {
+function ArchivedPointActions({ data, point, actions }: ReadOnlyPointProps): ReactElement {
   const isDesignatorTaken = findDesignatorError(point.refDes, data.activePoints) !== null;
   return (
     <>
@@ -96,7 +96,7 @@ function ArchivedPointActions({ data, point, actions }: PointDetailsProps): Reac
               label="Delete point"
               icon={TrashIcon}
               onPress={() => {
-                actions.remove([point]);
+                actions.requestRemoval([point]);
               }}
             />
           </FieldCell>
@@ -107,7 +107,7 @@ function ArchivedPointActions({ data, point, actions }: PointDetailsProps): Reac
             icon={ArchiveRestoreIcon}
             isDisabled={isDesignatorTaken}
             onPress={() => {
-              actions.unarchive(point);
+              actions.restoreArchived(point);
             }}
           />
         </FieldCell>

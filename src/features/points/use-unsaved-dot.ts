@@ -11,8 +11,8 @@ const UNSAVED_POINT_ID = 'unsaved';
 const LABEL_DEBOUNCE_MS = 600;
 
 /** Returns the form's point as the map shows it, or undefined while no form is open. */
-export function useDraftDot(
-  { form, draft }: EditorState,
+export function useUnsavedDot(
+  { form, openForm }: EditorState,
   outline: Outline,
 ): MapDot['point'] | undefined {
   const { decimalSeparator } = useCommandContext().services;
@@ -20,26 +20,26 @@ export function useDraftDot(
     control: form.control,
     name: ['refDes', 'side', 'x', 'y'],
   });
-  const [label, setLabel] = useState({ draft, refDes: typedRefDes });
-  const refDes = label.draft === draft ? label.refDes : (draft?.initial.refDes ?? '');
+  const [label, setLabel] = useState({ openForm, refDes: typedRefDes });
+  const refDes = label.openForm === openForm ? label.refDes : (openForm?.initial.refDes ?? '');
 
   useEffect(() => {
-    if (!draft || typedRefDes === refDes) return;
+    if (!openForm || typedRefDes === refDes) return;
     const timer = setTimeout(() => {
-      setLabel({ draft, refDes: typedRefDes });
+      setLabel({ openForm, refDes: typedRefDes });
     }, LABEL_DEBOUNCE_MS);
     return () => {
       clearTimeout(timer);
     };
-  }, [draft, typedRefDes, refDes]);
+  }, [openForm, typedRefDes, refDes]);
 
   return useMemo(() => {
-    if (!draft) return undefined;
-    const context = { initial: draft.initial, outline, decimalSeparator };
+    if (!openForm) return undefined;
+    const context = { initial: openForm.initial, outline, decimalSeparator };
     const x = parseCoordinate('x', xText, context).value;
     const y = parseCoordinate('y', yText, context).value;
     const position = Number.isFinite(x) && Number.isFinite(y) ? { x, y } : { x: null, y: null };
-    const id = draft.intent === 'edit' ? draft.source.id : UNSAVED_POINT_ID;
+    const id = openForm.intent === 'edit' ? openForm.source.id : UNSAVED_POINT_ID;
     return { id, refDes, signalName: '', side, ...position };
-  }, [draft, outline, decimalSeparator, refDes, side, xText, yText]);
+  }, [openForm, outline, decimalSeparator, refDes, side, xText, yText]);
 }

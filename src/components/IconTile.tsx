@@ -1,13 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { createThemedStyles } from '../../theme/use-theme';
+import type { ColorName } from '../theme/colors';
+import { Icon } from './Icon';
+import { createThemedStyles } from '../theme/use-theme';
 
-export function IconTile({ icon }: { icon: LucideIcon }): ReactElement {
+interface IconTileProps {
+  icon: LucideIcon;
+  color?: ColorName;
+}
+
+export function IconTile({ icon, color = 'text' }: IconTileProps): ReactElement {
   return (
     <View style={useStyles().tile}>
-      <Icon icon={icon} color="text" size={20} />
+      <Icon icon={icon} color={color} size={20} />
     </View>
   );
 }

@@ -17,7 +17,7 @@ export interface ImportTarget {
 }
 
 /** The user's choices for one file, and what importing it with them would do. */
-export interface ImportDraft {
+export interface ImportState {
   options: ReadOptions;
   /** The names of unused columns that may hold limits. */
   unmatchedLimitColumns: string[];
@@ -36,10 +36,10 @@ export interface ImportDraft {
   selectRows: (rows: readonly PlannedRow[], isSelected: boolean) => void;
 }
 
-export function useImportDraft(
+export function useImportState(
   { board, activePoints }: ImportTarget,
   file: PointFile,
-): ImportDraft {
+): ImportState {
   const [options, setOptions] = useState(file.options);
   const [choices, setAllChoices] = useState<Partial<ImportChoices>>({});
   // Keyed by row number, so that the selection survives a change of columns or units.

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { BoardIllustration } from '../../components/board-map/BoardIllustration';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { PlusIcon } from '../../components/icons';
+import { BoardIllustration } from './board-map/BoardIllustration';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { PlusIcon } from './icons';
 
 interface NoPointsStateProps {
   onAdd: () => void;

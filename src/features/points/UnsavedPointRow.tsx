@@ -11,13 +11,13 @@ import { PointCells } from './PointCells';
 import { useRowStyles } from './row-metrics';
 import type { RowMetrics } from './row-metrics';
 
-interface DraftRowProps {
+interface UnsavedPointRowProps {
   control: Control<PointFormValues, unknown, PointDefinition>;
   metrics: RowMetrics;
 }
 
 /** The unsaved new point, at the end of the list. Only this row renders while the user types. */
-export function DraftRow({ control, metrics }: DraftRowProps): ReactElement {
+export function UnsavedPointRow({ control, metrics }: UnsavedPointRowProps): ReactElement {
   const styles = useRowStyles();
   const { decimalSeparator } = useCommandContext().services;
   const values = useWatch({ control, compute: (formValues: PointFormValues) => formValues });
