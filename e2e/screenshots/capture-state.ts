@@ -1,5 +1,7 @@
 import path from 'node:path';
+import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
+import { DARK_COLORS, LIGHT_COLORS } from '../../src/theme/colors';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const QUIET_PERIOD_MS = 200;
@@ -14,9 +16,8 @@ const VIEWPORTS = [
 
 /** Writes `screenshots/<name>/<width>x<height>-<theme>.png` for every size and theme. */
 export async function captureState(page: Page, name: string): Promise<void> {
-  await waitUntilSettled(page);
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       await waitUntilSettled(page);
@@ -27,6 +28,30 @@ export async function captureState(page: Page, name: string): Promise<void> {
       });
     }
   }
+}
+
+/** Retries, because react-native-web misses the change if it renders before the next frame. */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  const previousScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  const previousColors = previousScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  await expect(async () => {
+    for (const scheme of [previousScheme, colorScheme] as const) {
+      await page.emulateMedia({ colorScheme: scheme });
+      await waitUntilSettled(page);
+    }
+    expect(await hasBackgroundColor(page, previousColors.surface)).toBe(false);
+  }).toPass({ timeout: 60_000 });
+}
+
+function hasBackgroundColor(page: Page, hexColor: string): Promise<boolean> {
+  const color = `rgb(${Buffer.from(hexColor.slice(1), 'hex').join(', ')})`;
+  return page
+    .locator('div')
+    .evaluateAll(
+      (elements, expectedColor) =>
+        elements.some((element) => getComputedStyle(element).backgroundColor === expectedColor),
+      color,
+    );
 }
 
 /** Resolves once the DOM has not changed for `QUIET_PERIOD_MS`. */
