@@ -6,6 +6,8 @@ export interface Position {
 }
 
 const STEP_COUNT = 12;
+/** A finger lifted while moving starts a fling, and Chromium drops the tap that stops one. */
+const LIFT_DELAY_MS = 300;
 
 /** Returns the page position at the given fractions of the element's width and height. */
 export async function getPosition(locator: Locator, x = 0.5, y = 0.5): Promise<Position> {
@@ -29,6 +31,7 @@ export async function dragFingers(page: Page, ...paths: [Position, Position][]):
     });
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
+  await page.waitForTimeout(LIFT_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
