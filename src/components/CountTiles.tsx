@@ -7,7 +7,7 @@ import { createThemedStyles } from '../theme/use-theme';
 import { StatusIcon } from './StatusIcon';
 import { Text } from './Text';
 
-interface CountTile {
+export interface CountTile {
   label: string;
   count: number;
   mark?: StatusMark;

@@ -11,5 +11,10 @@ export function compareCodeUnits(left: string, right: string): number {
 
 /** Returns "1 point" or "2 points". `noun` must have a regular plural. */
 export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count} ${inflectNoun(count, noun)}`;
+}
+
+/** Returns "point" or "points". `noun` must have a regular plural. */
+export function inflectNoun(count: number, noun: string): string {
+  return count === 1 ? noun : `${noun}s`;
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { SessionContent, TestPoint } from '../../src/domain/types';
 import { buildBoard, buildPoint, buildSealedSession, buildSession } from '../support/builders';
-import { fillField, openSession, pressControl, renderApp } from '../support/render-app';
+import { fillField, openSession, pressControl, renderApp, TABLET } from '../support/render-app';
 import { tamperWithReadings } from '../support/tamper';
 
 const POINT = buildPoint();
@@ -108,5 +108,27 @@ describe('Compare', () => {
     await openSession('Unit 1');
     await pressControl(/^Compare/);
     expect(await screen.findByText(/“Golden unit” failed its integrity check/)).toBeOnTheScreen();
+  });
+});
+
+describe('on a tablet, with points only on the bottom', () => {
+  const points = [buildPoint({ side: 'bottom' })];
+  const sessions = [
+    buildSession(points, ['3.3'], { state: 'completed' }),
+    buildSealedSession(points, ['3.3']),
+  ];
+
+  test('the Session List shows the bottom side', async () => {
+    await renderApp({ boards: [buildBoard()], points, sessions }, TABLET);
+    await pressControl(/^Sensor Hub,/);
+    expect(await screen.findByRole('tab', { name: /^Bottom/ })).toBeSelected();
+  });
+
+  test('Compare shows the bottom side', async () => {
+    await renderApp({ boards: [buildBoard()], points, sessions }, TABLET);
+    await openSession('Unit 1');
+    await pressControl(/^Compare/);
+    await screen.findByText('No regressions');
+    expect(screen.getByRole('tab', { name: /^Bottom/ })).toBeSelected();
   });
 });

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CheckedBackup, DifferingSession } from '../../commands/restore';
 import { CountTiles } from '../../components/CountTiles';
+import type { CountTile } from '../../components/CountTiles';
 import { OptionRow } from '../../components/OptionRow';
 import { Text } from '../../components/Text';
+import { inflectNoun } from '../../domain/text';
 import { describeMerge, describeReplacement } from './backup-text';
 import { SessionNames } from './SessionNames';
 import type { RestoreMode } from './use-restore';
@@ -28,9 +30,9 @@ export function RestoreOptions({
     <>
       <CountTiles
         tiles={[
-          { label: 'Boards', count: contents.boards.length },
-          { label: 'Sessions', count: contents.sessions.length },
-          { label: 'Conflicts', count: boardCount + pointCount + sessionCount },
+          createTile(contents.boards.length, 'Board'),
+          createTile(contents.sessions.length, 'Session'),
+          createTile(boardCount + pointCount + sessionCount, 'Conflict'),
         ]}
       />
       <View role="radiogroup" aria-label="How to restore" style={styles.options}>
@@ -56,6 +58,10 @@ export function RestoreOptions({
       {merge.differingSessions.length > 0 && <Differences sessions={merge.differingSessions} />}
     </>
   );
+}
+
+function createTile(count: number, noun: string): CountTile {
+  return { label: inflectNoun(count, noun), count };
 }
 
 function Differences({ sessions }: { sessions: DifferingSession[] }): ReactElement {

@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { createBoard, updateBoard } from '../../commands/boards';
 import { BoardMap } from '../../components/board-map/BoardMap';
-import { createPointDots } from '../../components/board-map/map-dots';
+import { createPointDots, getDefaultSide } from '../../components/board-map/map-dots';
 import type { MapDot } from '../../components/board-map/map-dots';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
@@ -140,7 +140,7 @@ function BoardForm(props: BoardEditorData & { title: string }): ReactElement {
             <BoardMap
               outline={isDrawable ? outline : savedOutline}
               dots={dots}
-              side="top"
+              side={getDefaultSide(dots)}
               hasRulers
               style={styles.map}
             />

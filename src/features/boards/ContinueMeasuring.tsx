@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BoardMap } from '../../components/board-map/BoardMap';
+import { getDefaultSide } from '../../components/board-map/map-dots';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ChevronRightIcon, PlayIcon } from '../../components/icons';
@@ -65,7 +66,8 @@ export function ContinuePane({ draft, otherDrafts }: ContinuePaneProps): ReactEl
   const { session, board } = draft;
   const { id: sessionId, boardId, serialNumber, summary } = session;
   const preview = useBoardPreview(boardId, sessionId);
-  const nextPoint = preview?.dots.find(({ status }) => status === 'missing')?.point;
+  const dots = preview?.dots ?? [];
+  const nextPoint = dots.find(({ status }) => status === 'missing')?.point;
   const editedDate = formatRelativeDate(summary.editedAt, services.getCurrentTime());
   const editedText = `edited ${editedDate}, ${formatTime(summary.editedAt)}`;
   return (
@@ -83,8 +85,8 @@ export function ContinuePane({ draft, otherDrafts }: ContinuePaneProps): ReactEl
       </View>
       <BoardMap
         outline={preview?.session?.boardSnapshot ?? board}
-        dots={preview?.dots ?? []}
-        side={nextPoint?.side ?? 'top'}
+        dots={dots}
+        side={nextPoint?.side ?? getDefaultSide(dots)}
         selectedId={nextPoint?.id}
         style={styles.map}
       />

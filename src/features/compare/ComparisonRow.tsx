@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { StyleProp, TextStyle } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ArrowRightIcon } from '../../components/icons';
 import { DecimalValue } from '../../components/readings/DecimalValue';
@@ -7,6 +8,7 @@ import { StatusIcon } from '../../components/StatusIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { appendUnit } from '../../domain/decimal-format';
+import type { TestPoint } from '../../domain/types';
 import { MIN_TARGET_SIZE, useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { describeCells } from './comparison-cells';
@@ -68,7 +70,7 @@ function WideCells({ cells, gauge }: CellsProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.line}>
-      <PointName cells={cells} />
+      <PointName point={cells.point} style={styles.name} />
       <ValueWithStatus cell={cells.baseline} side="baseline" />
       <ValueWithStatus cell={cells.current} side="current" />
       <View style={styles.change}>
@@ -94,19 +96,18 @@ function CompactCells({ cells, gauge }: CellsProps): ReactElement {
   const { point, change, percent } = cells;
   return (
     <>
-      {hasLargeText && (
-        <View style={styles.line}>
-          <PointName cells={cells} />
-        </View>
-      )}
       <View style={[styles.line, styles.wrapping]}>
-        {!hasLargeText && <PointName cells={cells} />}
-        <Text variant="signal" font="monoSemiBold">
-          {change && appendUnit(change, point.unit)}
-        </Text>
-        <Text variant="signal" color="textSecondary" style={styles.compactPercent}>
-          {percent && `${percent}%`}
-        </Text>
+        <PointName point={point} style={hasLargeText ? styles.fullLine : styles.compactName} />
+        <View
+          style={[styles.line, styles.wrapping, hasLargeText ? styles.fullLine : styles.figures]}
+        >
+          <Text variant="signal" font="monoSemiBold">
+            {change && appendUnit(change, point.unit)}
+          </Text>
+          <Text variant="signal" color="textSecondary" style={styles.compactPercent}>
+            {percent && `${percent}%`}
+          </Text>
+        </View>
       </View>
       <View style={styles.line}>
         <ValueWithStatus cell={cells.baseline} side="baseline" />
@@ -118,10 +119,14 @@ function CompactCells({ cells, gauge }: CellsProps): ReactElement {
   );
 }
 
-function PointName({ cells: { point } }: CellsProps): ReactElement {
-  const styles = useStyles();
+interface PointNameProps {
+  point: TestPoint;
+  style: StyleProp<TextStyle>;
+}
+
+function PointName({ point, style }: PointNameProps): ReactElement {
   return (
-    <Text variant="value" numberOfLines={1} style={styles.name}>
+    <Text variant="value" numberOfLines={1} style={style}>
       {point.refDes}{' '}
       <Text variant="signal" color="textSecondary">
         {point.signalName}
@@ -162,7 +167,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
   },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
-  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  wrapping: { flexWrap: 'wrap', rowGap: 4, justifyContent: 'space-between' },
   name: { flex: 1.4 },
   value: { flex: 1 },
   valueContent: { flexDirection: 'row', alignItems: 'center', gap: 4 },
@@ -171,6 +176,10 @@ const useStyles = createThemedStyles((colors) => ({
   percent: { width: 70 },
   gauge: { width: 112, textAlign: 'center' },
   shift: { width: 56, textAlign: 'right' },
+  // Figures that would leave the name less than its basis wrap to the next line.
+  compactName: { flexGrow: 1, flexBasis: 110 },
+  figures: { flexShrink: 1, marginLeft: 'auto' },
+  fullLine: { width: '100%' },
   compactPercent: { minWidth: 62, textAlign: 'right' },
   compactGauge: { width: '28%' },
 }));

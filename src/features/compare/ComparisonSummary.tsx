@@ -2,7 +2,11 @@ import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BoardMap } from '../../components/board-map/BoardMap';
-import { createResultDots, createShifts } from '../../components/board-map/map-dots';
+import {
+  createResultDots,
+  createShifts,
+  getDefaultSide,
+} from '../../components/board-map/map-dots';
 import { SideSelector } from '../../components/board-map/SideSelector';
 import { CountTiles } from '../../components/CountTiles';
 import { ResultStrip } from '../../components/ResultStrip';
@@ -14,7 +18,7 @@ import { formatDate } from '../../domain/date-format';
 import { formatPointName } from '../../domain/measured-points';
 import { summarizeSession } from '../../domain/session-summary';
 import { formatCount } from '../../domain/text';
-import type { SessionContent, Side } from '../../domain/types';
+import type { SessionContent } from '../../domain/types';
 import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 
@@ -53,11 +57,11 @@ export function ComparisonPane({
   baseline,
 }: ComparisonSummaryProps): ReactElement {
   const styles = useStyles();
-  const [side, setSide] = useState<Side>('top');
   const dots = useMemo(
     () => createResultDots(comparison.points.map((compared) => compared.current)),
     [comparison],
   );
+  const [side, setSide] = useState(() => getDefaultSide(dots));
   const shifts = useMemo(() => createShifts(comparison.points), [comparison]);
   const regressions = listCategory(comparison, 'regression').sort(compareByChange);
   const unnamedCount = regressions.length - MAX_NAMED_REGRESSION_COUNT;

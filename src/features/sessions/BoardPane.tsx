@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BoardMap } from '../../components/board-map/BoardMap';
+import { getDefaultSide } from '../../components/board-map/map-dots';
 import { SideSelector } from '../../components/board-map/SideSelector';
 import { Button } from '../../components/Button';
 import { CopyPlusIcon, CrosshairIcon, LockIcon } from '../../components/icons';
@@ -24,7 +25,8 @@ export function BoardPane({ board, pointCount, baseline, preview }: BoardSession
   const navigation = useAppNavigation();
   const { cloneToDraft } = useSessionActions();
   const hasPro = useHasPro();
-  const [side, setSide] = useState<Side>('top');
+  const [chosenSide, setChosenSide] = useState<Side | null>(null);
+  const side = chosenSide ?? getDefaultSide(preview.dots);
   const updatedDate = formatRelativeDate(board.updatedAt, services.getCurrentTime());
   return (
     <SidePane edge="left" width={440}>
@@ -40,7 +42,7 @@ export function BoardPane({ board, pointCount, baseline, preview }: BoardSession
         <SideSelector
           points={preview.dots.map((dot) => dot.point)}
           side={side}
-          onChange={setSide}
+          onChange={setChosenSide}
         />
       </View>
       <View style={styles.group}>

@@ -73,12 +73,20 @@ describe('backing up', () => {
     expect(screen.getByText('Never backed up')).toBeOnTheScreen();
   });
 
-  test('names a session that fails verification, and backs up without it on request', async () => {
+  test('names a session that fails verification', async () => {
     const { device } = await openBackupScreen();
     await tamperWithReadings(device, sealed.session.id);
 
     await pressControl('Back up all');
-    await screen.findByText('Golden unit');
+
+    expect(await screen.findByText('Golden unit')).toBeOnTheScreen();
+  });
+
+  test('leaves out a session that fails verification on request', async () => {
+    const { device } = await openBackupScreen();
+    await tamperWithReadings(device, sealed.session.id);
+
+    await pressControl('Back up all');
     await pressControl('Back up without it');
 
     await screen.findByText(/^Last backup today/);
@@ -88,13 +96,27 @@ describe('backing up', () => {
 });
 
 describe('restoring', () => {
-  test('shows the conflicts, and names a session whose copies differ', async () => {
+  async function chooseDifferingFile() {
     const { device } = await openBackupScreen();
-
     await chooseFile(device, buildBackupText({ ...SEED, sessions: [{ ...draft, readings: [] }] }));
+  }
+
+  test('counts the conflicts', async () => {
+    await chooseDifferingFile();
 
     expect(await screen.findByLabelText('Conflicts: 4')).toBeOnTheScreen();
-    expect(screen.getByText('Unit 1')).toBeOnTheScreen();
+  });
+
+  test('names a session whose copies differ', async () => {
+    await chooseDifferingFile();
+
+    expect(await screen.findByText('Unit 1')).toBeOnTheScreen();
+  });
+
+  test('labels a count of one in the singular', async () => {
+    await chooseDifferingFile();
+
+    expect(await screen.findByLabelText('Board: 1')).toBeOnTheScreen();
   });
 
   test('shows which check a refused file failed, and which did not run', async () => {
@@ -129,14 +151,23 @@ describe('restoring', () => {
     expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
   });
 
-  test('backs up the old data, and erases nothing, on "Back up first"', async () => {
+  async function backUpBeforeReplacement() {
     const { device } = await openBackupScreen();
     await requestReplacement(device);
-
     await pressControl('Back up first');
-
     await screen.findByText(/^Last backup today/);
+    return device;
+  }
+
+  test('backs up the old data on "Back up first"', async () => {
+    const device = await backUpBeforeReplacement();
+
     expect(String(device.files.sharedFiles[0]?.bytes)).toContain('Golden unit');
+  });
+
+  test('erases nothing on "Back up first"', async () => {
+    await backUpBeforeReplacement();
+
     expect(screen.getByText(OLD_COUNTS)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Replace all' })).toBeEnabled();
   });
@@ -171,7 +202,7 @@ describe('a running restore', () => {
     await screen.findByText('3 boards, 4 sessions');
   }
 
-  test('shows its progress in place of a way out', async () => {
+  test('shows its progress instead of Back and Cancel', async () => {
     await startMerge();
 
     expect(screen.getByRole('progressbar', { name: 'Restoring' })).toBeOnTheScreen();
