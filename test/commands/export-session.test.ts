@@ -1,7 +1,13 @@
 import type { CommandContext } from '../../src/commands/context';
 import { exportSession } from '../../src/commands/export-session';
 import type { ExportFormat } from '../../src/formats/export/file-name';
-import { buildBoard, buildPoints, buildSealedSession, buildSession } from '../support/builders';
+import {
+  buildBoard,
+  buildPoints,
+  buildSealedSession,
+  buildSession,
+  OTHER_ID,
+} from '../support/builders';
 import { readPdf } from '../support/read-pdf';
 import { openSeededDevice } from '../support/seed';
 import { tamperWithReadings } from '../support/tamper';
@@ -12,7 +18,7 @@ const points = buildPoints(2);
 const sealed = buildSealedSession(points, ['3.3', '3.4']);
 const draft = buildSession(points, ['3.35']);
 const orphanedClone = buildSession(points, [], {
-  sourceSessionId: '00000000-0000-4000-8000-ffffffffffff',
+  sourceSessionId: OTHER_ID,
 });
 
 function openDevice(tier: 'free' | 'pro') {

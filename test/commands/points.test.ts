@@ -19,6 +19,7 @@ import {
   buildSession,
 } from '../support/builders';
 import { openSeededDevice, writeSeed } from '../support/seed';
+import { failCommits } from '../support/stored-rows';
 
 const board = buildBoard();
 const locked = buildPoint({ refDes: 'TP1', order: 0 });
@@ -282,9 +283,7 @@ describe('editPoints', () => {
 
   test('changes no point when the commit fails', async () => {
     const { context, device, readAll } = await openBoard();
-    device.beforeStatement = (sql) => {
-      if (sql.startsWith('COMMIT')) throw new Error('disk full');
-    };
+    failCommits(device);
     const selection = selectPoints(locked, unlocked);
     await expect(editPoints(context, selection, SET_BOTTOM, 'replace')).rejects.toThrow();
     expect(await readAll()).toEqual([locked, unlocked, archived]);

@@ -4,7 +4,7 @@ import type { CommandContext } from '../../src/commands/context';
 import { updateEntitlement } from '../../src/commands/entitlement';
 import { exportSession } from '../../src/commands/export-session';
 import { cloneSession, startSession } from '../../src/commands/sessions';
-import { buildBoard, buildPoints, buildSealedSession } from '../support/builders';
+import { buildBoard, buildPoints, buildSealedSession, OTHER_ID } from '../support/builders';
 import { buildEntitlement } from '../support/entitlements';
 import { openSeededDevice } from '../support/seed';
 
@@ -13,7 +13,7 @@ const LAST_GRACE_TIME = '2027-02-08T00:00:00.000Z';
 const FIRST_LAPSED_TIME = '2027-02-08T00:00:00.001Z';
 
 const board = buildBoard();
-const otherBoard = buildBoard({ id: '00000000-0000-4000-8000-ffffffffffff', name: 'Motor Driver' });
+const otherBoard = buildBoard({ id: OTHER_ID, name: 'Motor Driver' });
 const points = buildPoints(1);
 const sealed = buildSealedSession(points, ['3.3']);
 const sessionId = sealed.session.id;

@@ -12,7 +12,13 @@ import {
   mergeBackupText,
   replaceWithBackupText,
 } from '../support/backups';
-import { buildBoard, buildPoints, buildSealedSession, buildSession } from '../support/builders';
+import {
+  buildBoard,
+  buildPoints,
+  buildSealedSession,
+  buildSession,
+  OTHER_ID,
+} from '../support/builders';
 import { openSeededDevice, readBackupFixture } from '../support/seed';
 import { readStoredRows } from '../support/stored-rows';
 
@@ -119,7 +125,7 @@ describe('mergeBackup', () => {
 
   test('protects a record that an incoming session on another board references', async () => {
     const { context } = await openSeededDevice(SEED);
-    const board = buildBoard({ id: 'ffffffff-0000-4000-8000-000000000000' });
+    const board = buildBoard({ id: OTHER_ID });
     const clone = buildSession([], [], { boardId: board.id, sourceSessionId: sealed.session.id });
 
     await mergeBackupText(context, buildBackupText({ boards: [board], sessions: [clone] }));

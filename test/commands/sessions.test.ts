@@ -11,7 +11,6 @@ import {
   updateSessionDetails,
 } from '../../src/commands/sessions';
 import type { SessionContent } from '../../src/domain/types';
-import { readBaseline } from '../../src/storage/baseline';
 import { readSessions } from '../../src/storage/queries';
 import { readSessionContent } from '../../src/storage/session-content';
 import {
@@ -158,9 +157,12 @@ describe('cloneSession', () => {
 });
 
 describe('deleteSession', () => {
-  test('refuses a referenced record, archived or not', async () => {
-    const { context } = await openWithSessions(BASELINE, CLONE);
-    await archiveSession(context, BASELINE_ID);
+  test.each([
+    { state: 'adopted', prevState: null },
+    { state: 'archived', prevState: 'adopted' },
+  ] as const)('refuses a referenced record that is $state', async (fields) => {
+    const record = { ...BASELINE, session: { ...BASELINE.session, ...fields } };
+    const { context } = await openWithSessions(record, CLONE);
     expect(await deleteSession(context, BASELINE_ID)).toEqual({
       kind: 'referenced',
       referenceCount: 1,
@@ -171,40 +173,5 @@ describe('deleteSession', () => {
     const { context } = await openWithSessions(BASELINE, CLONE);
     await deleteSession(context, CLONE.session.id);
     expect(await deleteSession(context, BASELINE_ID)).toEqual({ kind: 'ok' });
-  });
-});
-
-describe('readBaseline', () => {
-  test('uses the board’s baseline for a session without a source', async () => {
-    const { database } = await openWithSessions(BASELINE);
-    expect(await readBaseline(database, SESSIONS.draft.session)).toMatchObject({
-      content: { session: { id: BASELINE_ID } },
-    });
-  });
-
-  test('prefers the source to the board’s baseline', async () => {
-    const source = buildSealedSession(POINTS, ENTRIES, { isBaseline: false });
-    const { database } = await openWithSessions(BASELINE, source);
-    const session = { ...CLONE.session, sourceSessionId: source.session.id };
-    expect(await readBaseline(database, session)).toMatchObject({
-      content: { session: { id: source.session.id } },
-    });
-  });
-
-  test.each([
-    ['sourceAbsent', SESSIONS.draft.session.id],
-    ['sourceUnsealed', SESSIONS.completed.session.id],
-  ])('reports %s instead of falling back', async (kind, sourceSessionId) => {
-    const { database } = await openWithSessions(BASELINE, SESSIONS.completed);
-    expect((await readBaseline(database, { ...CLONE.session, sourceSessionId })).kind).toBe(kind);
-  });
-
-  test('supplies no values from a record that fails verification', async () => {
-    const { device, database } = await openWithSessions(BASELINE);
-    await tamperWithReadings(device, BASELINE_ID);
-    expect(await readBaseline(database, CLONE.session)).toEqual({
-      kind: 'failed',
-      title: 'Golden unit',
-    });
   });
 });

@@ -1,5 +1,4 @@
 import { compareByChange, compareSessions } from '../../src/domain/comparison';
-import { compareDesignators } from '../../src/domain/designators';
 import { formatPercentDifference } from '../../src/domain/difference-format';
 import type { TestPoint } from '../../src/domain/types';
 import { buildPoint, buildPoints, buildSession } from '../support/builders';
@@ -101,8 +100,4 @@ test.each([
   [0, '0'],
 ])('writes a difference of %d percent as %s', (percent, expected) => {
   expect(formatPercentDifference(percent)).toBe(expected);
-});
-
-test('sorts designators naturally', () => {
-  expect(['TP10', 'tp3', 'TP2'].sort(compareDesignators)).toEqual(['TP2', 'tp3', 'TP10']);
 });

@@ -1,38 +1,14 @@
 import fc from 'fast-check';
 import { evaluateReading, findLimitsError } from '../../src/domain/limits';
-import { formatBounds, formatLimits, formatMargin } from '../../src/domain/reading-format';
-import type { Limits } from '../../src/domain/types';
+import {
+  createAbsolute,
+  createMeasurement,
+  createPercent,
+  createRange,
+  RECORD_ONLY,
+} from '../support/limits';
 
-const NONE: Limits = {
-  unit: 'V',
-  tolType: 'none',
-  nominal: null,
-  tolValue: null,
-  minValue: null,
-  maxValue: null,
-};
 const OVER_RANGE = { value: null, overRange: true, skipped: false };
-
-const createPercent = (nominal: number, tolValue: number): Limits => ({
-  ...NONE,
-  tolType: 'pct',
-  nominal,
-  tolValue,
-});
-const createAbsolute = (nominal: number, tolValue: number): Limits => ({
-  ...NONE,
-  tolType: 'abs',
-  nominal,
-  tolValue,
-});
-const createRange = (minValue: number | null, maxValue: number | null, unit = 'V'): Limits => ({
-  ...NONE,
-  tolType: 'range',
-  minValue,
-  maxValue,
-  unit,
-});
-const createMeasurement = (value: number | null) => ({ value, overRange: false, skipped: false });
 
 describe('evaluateReading', () => {
   test.each([
@@ -50,8 +26,8 @@ describe('evaluateReading', () => {
     ['at most 0', 0.001, 'fail', createRange(null, 0)],
     ['at least 10', 10, 'pass', createRange(10, null)],
     ['at least 10', 9.999, 'fail', createRange(10, null)],
-    ['no limits', 1, 'recorded', NONE],
-    ['no limits', null, 'missing', NONE],
+    ['no limits', 1, 'recorded', RECORD_ONLY],
+    ['no limits', null, 'missing', RECORD_ONLY],
   ])('against %s, %d is %s', (_name, value, expected, limits) => {
     expect(evaluateReading(limits, createMeasurement(value))).toBe(expected);
   });
@@ -66,7 +42,7 @@ describe('evaluateReading', () => {
     ['a minimum in volts', 'fail', createRange(10, null, 'V')],
     ['a two-sided range in ohms', 'fail', createRange(10, 20, 'Ω')],
     ['a tolerance', 'fail', createPercent(3.3, 5)],
-    ['no limits', 'recorded', NONE],
+    ['no limits', 'recorded', RECORD_ONLY],
   ])('against %s, OL is %s', (_name, expected, limits) => {
     expect(evaluateReading(limits, OVER_RANGE)).toBe(expected);
   });
@@ -103,30 +79,5 @@ describe('findLimitsError', () => {
     ['equal bounds', createRange(1, 1)],
   ])('accepts %s', (_name, limits) => {
     expect(findLimitsError(limits)).toBeNull();
-  });
-});
-
-describe('formatting', () => {
-  test('shows 1.6 ± 10 % as 1.44 to 1.76', () => {
-    expect(formatBounds(createPercent(1.6, 10))).toBe('1.44 to 1.76 V');
-  });
-
-  test.each([
-    ['3.3 V ±5%', createPercent(3.3, 5)],
-    ['2.5 V ±0.005', createAbsolute(2.5, 0.005)],
-    ['≥ 10 MΩ', createRange(10, null, 'MΩ')],
-    ['≤ 0.000001 A', createRange(null, 1e-6, 'A')],
-    ['Record only', NONE],
-  ])('writes the limits %s', (expected, limits) => {
-    expect(formatLimits(limits)).toBe(expected);
-  });
-
-  test.each([
-    [3.471, '0.006 V above max'],
-    [3.465, 'At max'],
-    [3.2, '0.065 V above min'],
-    [3, '0.135 V below min'],
-  ])('gives the margin of %d as "%s"', (value, expected) => {
-    expect(formatMargin(createPercent(3.3, 5), createMeasurement(value))).toBe(expected);
   });
 });

@@ -5,10 +5,10 @@ import {
   buildPoints,
   buildSealedSession,
   buildSession,
+  OTHER_ID,
 } from '../support/builders';
 
 const BOARD_ONLY = { boards: [buildBoard()], testPoints: [], sessions: [] };
-const OTHER_BOARD_ID = 'ffffffff-0000-4000-8000-000000000000';
 
 test('adds nothing for ids that are on the device, even when the file’s copies differ', () => {
   const point = buildPoint();
@@ -39,7 +39,7 @@ test('keeps the device’s baseline', () => {
 });
 
 test('takes the file’s baseline for a board that has none', () => {
-  const otherBaseline = buildSealedSession([], [], { boardId: OTHER_BOARD_ID }).session;
+  const otherBaseline = buildSealedSession([], [], { boardId: OTHER_ID }).session;
   const device = { ...BOARD_ONLY, sessions: [otherBaseline] };
 
   const { additions } = planMerge(device, { ...BOARD_ONLY, sessions: [buildSealedSession([])] });
@@ -54,11 +54,7 @@ test.each([
     { archived: true },
     false,
   ],
-  [
-    'keeps a point active when only another board has its designator',
-    { boardId: OTHER_BOARD_ID },
-    false,
-  ],
+  ['keeps a point active when only another board has its designator', { boardId: OTHER_ID }, false],
 ])('%s', (_, localFields, isArchived) => {
   const device = { ...BOARD_ONLY, testPoints: [buildPoint({ refDes: 'TP1', ...localFields })] };
 

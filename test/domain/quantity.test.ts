@@ -83,7 +83,7 @@ test.each([
 });
 
 test('reads back any formatted number of up to 15 digits', () => {
-  const digits = fc.integer({ min: -999_999_999_999, max: 999_999_999_999 });
+  const digits = fc.integer({ min: -999_999_999_999_999, max: 999_999_999_999_999 });
   fc.assert(
     fc.property(digits, fc.integer({ min: -30, max: 30 }), (mantissa, exponent) => {
       const value = Number(`${mantissa}e${exponent}`);

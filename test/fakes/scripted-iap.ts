@@ -12,7 +12,7 @@ import type { IapLibrary } from '../../src/services/native/iap-library';
 import { IapPurchaseStore } from '../../src/services/native/iap-purchase-store';
 import type { IapPlatform } from '../../src/services/native/iap-rules';
 
-export const NOW = new Date('2027-01-08T00:00:00.000Z');
+const NOW = new Date('2027-01-08T00:00:00.000Z');
 export const NEXT_MONTH = new Date('2027-02-08T00:00:00.000Z');
 export const YESTERDAY = new Date('2027-01-07T00:00:00.000Z');
 
@@ -66,7 +66,7 @@ export function createStoreError(code: string) {
 }
 
 /** The library's calls, answered from fields that a test sets. Replace a call to make it fail. */
-export class ScriptedIap implements IapLibrary {
+class ScriptedIap implements IapLibrary {
   products = ['pro_monthly', 'pro_yearly', 'pro_lifetime'].map(buildProduct);
   availablePurchases: Purchase[] = [];
   activeSubscriptions: ActiveSubscription[] = [];

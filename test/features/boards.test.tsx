@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildBoard, buildPoints, buildSealedSession, buildSession } from '../support/builders';
 import { fillField, pressControl, renderApp } from '../support/render-app';
+import { failCommits } from '../support/stored-rows';
 
 const POINTS = buildPoints(2);
 
@@ -45,9 +46,7 @@ test('keeps a changed form when the user declines to discard it', async () => {
 test('keeps the typed text when saving fails', async () => {
   const { device } = await openBoardEditor();
   await fillField('Name', 'Motor Driver');
-  device.beforeStatement = (sql) => {
-    if (sql === 'COMMIT') throw new Error('SQLITE_FULL');
-  };
+  failCommits(device);
   await pressControl('Save');
   await screen.findByText('The board couldn’t be saved');
   await pressControl('OK');

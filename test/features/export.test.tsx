@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import type { FakeFiles } from '../fakes/fake-files';
 import type { OutputFile } from '../../src/services/file-service';
 import { buildBoard, buildPoints, buildSealedSession } from '../support/builders';
@@ -66,15 +67,42 @@ test('does not report a cancelled save as saved', async () => {
   expect(screen.queryByText('File saved')).not.toBeOnTheScreen();
 });
 
-test('shows which file is being prepared, and ignores another press meanwhile', async () => {
+test('shows which file is being prepared', async () => {
   const { files } = await openExportSheet();
   const finishExport = await startPausedExport(files);
 
-  fireEvent.press(screen.getByRole('button', { name: 'JSON, Preparing the file…', busy: true }));
+  expect(
+    screen.getByRole('button', { name: 'JSON, Preparing the file…', busy: true }),
+  ).toBeOnTheScreen();
   await finishExport();
-
-  expect(files.sharedFiles).toHaveLength(1);
 });
+
+test('writes one file on a double tap', async () => {
+  const { files } = await openExportSheet();
+  const createOutputFile = jest.spyOn(files, 'createOutputFile');
+  const row = screen.getByRole('button', { name: /^JSON/ });
+
+  await act(async () => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+
+  await waitFor(() => expect(files.sharedFiles).toHaveLength(1));
+  expect(createOutputFile).toHaveBeenCalledTimes(1);
+});
+
+if (Platform.OS === 'android') {
+  test('Back on the Pro screen leaves the export sheet under it open', async () => {
+    await openExportSheet();
+    await pressControl(/^PDF report/);
+    await screen.findByRole('button', { name: /^Subscribe/ });
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByRole('button', { name: /^Subscribe/ })).not.toBeOnTheScreen();
+    expect(screen.getByText('File name')).toBeOnTheScreen();
+  });
+}
 
 test('does not open the share sheet after the export sheet was closed', async () => {
   const { files } = await openExportSheet();
@@ -86,18 +114,31 @@ test('does not open the share sheet after the export sheet was closed', async ()
   expect(files.sharedFiles).toEqual([]);
 });
 
-test.each<[keyof OutputFile, string]>([
+describe.each<[keyof OutputFile, string]>([
   ['appendBytes', 'Couldn’t create the JSON file'],
   ['share', 'Couldn’t export the JSON file'],
-])('shows a failure of %s, and allows another attempt', async (methodName, title) => {
-  const { files } = await openExportSheet();
-  overrideNextFile(files, { [methodName]: () => Promise.reject(new Error('ENOSPC')) });
+])('when %s fails', (methodName, title) => {
+  async function failExport() {
+    const { files } = await openExportSheet();
+    overrideNextFile(files, { [methodName]: () => Promise.reject(new Error('ENOSPC')) });
+    await pressControl(/^JSON/);
+    return files;
+  }
 
-  await pressControl(/^JSON/);
-  await screen.findByText(title);
-  await pressControl(/^JSON/);
+  test('shows the failure', async () => {
+    await failExport();
 
-  await waitFor(() => expect(files.sharedFiles).toHaveLength(1));
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  });
+
+  test('allows another attempt', async () => {
+    const files = await failExport();
+    await screen.findByText(title);
+
+    await pressControl(/^JSON/);
+
+    await waitFor(() => expect(files.sharedFiles).toHaveLength(1));
+  });
 });
 
 test('refuses a record that was edited while the sheet was open', async () => {

@@ -18,6 +18,8 @@ const NOTHING_OWNED = { kind: 'verified', products: [] };
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.useRealTimers());
 
+// The numbers are the rows of the ownership table in docs/purchases.md.
+
 describe('1: a listed, unexpired product is owned', () => {
   test.each([
     ['ios', buildApplePurchase('pro_lifetime')],

@@ -4,7 +4,7 @@ import { commitChanges } from '../../src/storage/commit-changes';
 import { NewerDatabaseError } from '../../src/storage/database';
 import { readDocument, readDocuments } from '../../src/storage/documents';
 import { backUpToText } from '../support/backups';
-import { buildBoard } from '../support/builders';
+import { buildBoard, OTHER_ID } from '../support/builders';
 import { openSeededDevice, readBackupFixture } from '../support/seed';
 import { failStatement } from '../support/stored-rows';
 import { TestDevice } from '../support/test-device';
@@ -100,7 +100,7 @@ describe('commitChanges', () => {
 
   test('makes a concurrent read wait for the whole transaction', async () => {
     const { database } = await openSeededDevice();
-    const boards = [buildBoard(), buildBoard({ id: 'ffffffff-0000-4000-8000-000000000000' })];
+    const boards = [buildBoard(), buildBoard({ id: OTHER_ID })];
     let firstRead: Promise<unknown> | undefined;
 
     await commitChanges(

@@ -7,7 +7,13 @@ import {
   mergeBackupText,
   replaceWithBackupText,
 } from '../support/backups';
-import { buildBoard, buildPoints, buildSealedSession, buildSession } from '../support/builders';
+import {
+  buildBoard,
+  buildPoints,
+  buildSealedSession,
+  buildSession,
+  OTHER_ID,
+} from '../support/builders';
 import { openSeededDevice } from '../support/seed';
 import { failStatement, readStoredRows } from '../support/stored-rows';
 
@@ -20,7 +26,7 @@ const SEED = {
   sessions: [buildSealedSession(points, ['3.3']), completed],
 };
 
-const otherBoard = buildBoard({ id: 'ffffffff-0000-4000-8000-000000000000' });
+const otherBoard = buildBoard({ id: OTHER_ID });
 const otherPoints = buildPoints(2, { boardId: otherBoard.id });
 const BACKUP_TEXT = buildBackupText({
   boards: [board, otherBoard],

@@ -7,6 +7,8 @@ import { createSha256 } from './test-device';
 
 const TIME = '2027-01-06T10:00:00.000Z';
 const BOARD_ID = '00000000-0000-4000-8000-000000000000';
+/** An id that no builder generates. */
+export const OTHER_ID = 'ffffffff-0000-4000-8000-000000000000';
 let recordCount = 0;
 
 function createId() {

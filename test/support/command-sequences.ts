@@ -1,3 +1,4 @@
+import { TextEncoder } from '@exodus/bytes/encoding.js';
 import fc from 'fast-check';
 import { createBoard, deleteBoard, updateBoard } from '../../src/commands/boards';
 import type { CommandContext } from '../../src/commands/context';
@@ -47,7 +48,8 @@ const LIMITS: Limits[] = [
   { ...NO_LIMITS, unit: 'kΩ', tolType: 'range', minValue: 10 },
 ];
 const BULK_EDITS: BulkEdit[] = [
-  { kind: 'unit', unit: 'mV' },
+  { kind: 'unit', unit: 'mV', unconvertible: 'skip' },
+  { kind: 'unit', unit: 'mV', unconvertible: 'relabel' },
   { kind: 'side', side: 'bottom' },
   { kind: 'netName', tolerancePercent: 3, scope: 'all' },
   ...LIMITS.map((limits): BulkEdit => ({ kind: 'limits', limits })),
@@ -93,13 +95,17 @@ async function measurePoints({ context, sessionId, choice, text }: Target) {
 function importFile({ context, boardId, choice }: Target) {
   const parsed = parsePointFile(new TextEncoder().encode(IMPORT_FILE), 'points.csv');
   if (parsed.kind !== 'parsed') throw new Error(`IMPORT_FILE was not parsed: ${parsed.kind}`);
-  return importPoints(context, boardId, {
-    rows: parsed.rows,
-    parts: parsed.rows,
-    flipsBottomX: false,
-    existingPoints: pickItem(['skip', 'update'] as const, choice),
-    replacesLockedPoints: true,
-  });
+  return importPoints(
+    context,
+    boardId,
+    {
+      rows: parsed.rows,
+      parts: parsed.rows,
+      flipsBottomX: false,
+      existingPoints: pickItem(['skip', 'update'] as const, choice),
+    },
+    'replace',
+  );
 }
 
 /** Random single steps rarely reach a sealed session, so this takes a new one all the way. */

@@ -6,6 +6,7 @@ import { commitChanges } from '../../src/storage/commit-changes';
 import type { Change } from '../../src/storage/commit-changes';
 import { createSessionChanges } from '../../src/storage/session-content';
 import { createSettingsChange } from '../../src/storage/settings';
+import { buildEntitlement } from './entitlements';
 import { TestDevice } from './test-device';
 
 export interface Seed {
@@ -16,12 +17,7 @@ export interface Seed {
 }
 
 export function createSeedChanges(seed: Seed) {
-  const entitlement = {
-    tier: 'pro',
-    productId: 'pro_lifetime',
-    expiresAt: null,
-    lastVerifiedAt: '2027-01-01T00:00:00.000Z',
-  } as const;
+  const entitlement = buildEntitlement('pro_lifetime');
   return [
     { collection: 'boards', put: seed.boards },
     { collection: 'testPoints', put: seed.points },

@@ -22,3 +22,10 @@ export function failStatement(device: TestDevice, statementIndex: number) {
   };
   return injection;
 }
+
+/** Makes every later COMMIT fail, as on a full disk. */
+export function failCommits(device: TestDevice) {
+  device.beforeStatement = (sql) => {
+    if (sql === 'COMMIT') throw new Error('SQLITE_FULL');
+  };
+}

@@ -47,7 +47,7 @@ test('a label that leaves a thin board gets a background', () => {
   expect(layoutOneDot(0.5, 0.5, { outlineHeight: 1 }).labels[0]?.hasBackground).toBe(true);
 });
 
-test('the caption gives way to a dot in its corner', () => {
+test('the caption is hidden when a dot overlaps it', () => {
   expect(layoutOneDot(0.1, 0.93).caption).toBe('');
 });
 

@@ -12,6 +12,7 @@ import {
 import { openCapture, pressKeys } from '../../support/capture';
 import { fillField, pressControl, renderApp } from '../../support/render-app';
 import type { Seed } from '../../support/seed';
+import { failCommits } from '../../support/stored-rows';
 import type { TestDevice } from '../../support/test-device';
 
 const points = buildPoints(3);
@@ -23,9 +24,7 @@ async function openDraft(draft = buildSession(points), seed: Seed = {}) {
 }
 
 async function typeWithFullDisk(device: TestDevice) {
-  device.beforeStatement = (sql) => {
-    if (sql.startsWith('COMMIT')) throw new Error('SQLITE_FULL');
-  };
+  failCommits(device);
   await pressKeys('3');
   await screen.findByText('Not saved');
 }
@@ -88,6 +87,7 @@ test('a failed write blocks completion', async () => {
   await typeWithFullDisk((await openDraft()).device);
   await pressControl('Complete');
   expect(await screen.findByText('The session couldn’t be completed')).toBeOnTheScreen();
+  expect(screen.getByText(/^1 reading couldn’t be saved\./)).toBeOnTheScreen();
 });
 
 test('leaving after a failed write needs an explicit discard', async () => {

@@ -56,7 +56,9 @@ describe('point history', () => {
   test('reads no session once aborted', async () => {
     const completed = buildCompletedSession(POINT, '3.3');
     const { database } = await openSeededDevice({ boards: [buildBoard()], sessions: [completed] });
-    const history = await readBoardHistory(database, completed.session, AbortSignal.abort());
+    const controller = new AbortController();
+    controller.abort();
+    const history = await readBoardHistory(database, completed.session, controller.signal);
     expect(history.sessions).toEqual([]);
   });
 

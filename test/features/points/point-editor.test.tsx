@@ -4,6 +4,7 @@ import type { TestPoint } from '../../../src/domain/types';
 import { readActivePoints } from '../../../src/storage/queries';
 import { buildBoard, buildPoint, buildSealedSession } from '../../support/builders';
 import { PHONE, TABLET, fillField, pressControl, renderApp } from '../../support/render-app';
+import { failCommits } from '../../support/stored-rows';
 
 const board = buildBoard();
 const locked = buildPoint({ refDes: 'TP1', order: 0 });
@@ -99,9 +100,7 @@ describe('the form', () => {
   test('keeps the typed text when the save fails', async () => {
     const { device } = await openEditor();
     await fillNewPoint();
-    device.beforeStatement = (sql) => {
-      if (sql.startsWith('COMMIT')) throw new Error('disk full');
-    };
+    failCommits(device);
     await pressControl('Save point');
     await screen.findByText('The point wasn’t saved');
     await pressControl('OK');
@@ -268,12 +267,20 @@ describe('multi-select', () => {
     expect(await screen.findByRole('checkbox', { name: /^TP3 -12V, -12 V ±10%/ })).toBeChecked();
   });
 
-  test('replaces a locked point after one confirmation and keeps it selected', async () => {
+  async function setSideOfAll() {
     await openEditor();
     await selectAll();
     await pressControl('Set side');
     await pressControl('Change 3 points');
-    await screen.findByText('Replace 1 locked point?');
+  }
+
+  test('asks before replacing a locked point', async () => {
+    await setSideOfAll();
+    expect(await screen.findByText('Replace 1 locked point?')).toBeOnTheScreen();
+  });
+
+  test('keeps the replacement of a locked point selected', async () => {
+    await setSideOfAll();
     await pressControl('Replace');
     expect(await screen.findByRole('checkbox', { name: /^TP1 .*bottom side$/ })).toBeChecked();
   });

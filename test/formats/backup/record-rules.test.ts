@@ -11,11 +11,11 @@ import {
   buildPoints,
   buildSealedSession,
   buildSession,
+  OTHER_ID,
 } from '../../support/builders';
 
 type ArrayName = 'boards' | 'testPoints' | 'sessions' | 'readings';
 
-const OTHER_ID = 'ffffffff-0000-4000-8000-000000000000';
 const TIME = '2027-01-07T10:00:00.000Z';
 const boards = [buildBoard()];
 const points = buildPoints(2);

@@ -6,7 +6,7 @@ import { parseLines } from '../../support/point-files';
 function readFirstLimits(...lines: string[]) {
   const { rows, refusedRows } = parseLines(lines);
   const limits = rows.find(({ rowNumber }) => rowNumber === 2)?.limits;
-  return limits ? formatLimits(limits) : refusedRows[0].reason;
+  return limits ? formatLimits(limits) : refusedRows[0]?.reason;
 }
 
 test.each([

@@ -2,7 +2,10 @@ import { listUnmatchedLimitColumns } from '../../../src/formats/import/columns';
 import { parsePointFile } from '../../../src/formats/import/parse-point-file';
 import { parseBytes, parseLines } from '../../support/point-files';
 
-const CLEAN = ['Designator,Signal,Unit,Nominal,Tolerance', 'TP1,VBUS,V,5.1,5%', 'TP2,IQ,µA,18,±2'];
+const HEADER = 'Designator,Signal,Unit,Nominal,Tolerance';
+const FIRST_ROW = 'TP1,VBUS,V,5.1,5%';
+const SECOND_ROW = 'TP2,IQ,µA,18,±2';
+const CLEAN = [HEADER, FIRST_ROW, SECOND_ROW];
 
 function listDefinitions({ rows, refusedRows }: ReturnType<typeof parseLines>) {
   return {
@@ -15,10 +18,10 @@ describe('layout', () => {
   test.each<[string, string[]]>([
     ['title lines', ['Test points', 'Unit:,Board 7', '', ...CLEAN]],
     ['comments', ['# Signal and unit list', ...CLEAN, '# End']],
-    ['empty rows', [CLEAN[0], '', CLEAN[1], ',,,,', CLEAN[2], '  ']],
-    ['a repeated header', [CLEAN[0], CLEAN[1], CLEAN[0], CLEAN[2]]],
-    ['a header repeated in capitals', [CLEAN[0], CLEAN[1], CLEAN[0].toUpperCase(), CLEAN[2]]],
-    ['upper-case names', [CLEAN[0].toUpperCase(), ...CLEAN.slice(1)]],
+    ['empty rows', [HEADER, '', FIRST_ROW, ',,,,', SECOND_ROW, '  ']],
+    ['a repeated header', [HEADER, FIRST_ROW, HEADER, SECOND_ROW]],
+    ['a header repeated in capitals', [HEADER, FIRST_ROW, HEADER.toUpperCase(), SECOND_ROW]],
+    ['upper-case names', [HEADER.toUpperCase(), ...CLEAN.slice(1)]],
     ['reversed columns', CLEAN.map((line) => line.split(',').reverse().join(','))],
     ['tabs', CLEAN.map((line) => line.replaceAll(',', '\t'))],
     ['decimal commas', CLEAN.map((line) => line.replaceAll(',', ';').replace('.', ','))],
@@ -26,7 +29,7 @@ describe('layout', () => {
     ['CRLF', CLEAN.map((line) => `${line}\r`)],
     [
       'a Markdown table',
-      [CLEAN[0], '-,-,-,-,-', ...CLEAN.slice(1)].map((line) => `|${line.replaceAll(',', '|')}|`),
+      [HEADER, '-,-,-,-,-', ...CLEAN.slice(1)].map((line) => `|${line.replaceAll(',', '|')}|`),
     ],
     ['space padding', CLEAN.map((line) => line.replace(/([^,]*),/g, (_, cell) => cell.padEnd(12)))],
   ])('a file with %s reads like the clean file', (_, lines) => {

@@ -10,8 +10,8 @@ afterEach(() => {
   globalThis.TextDecoder = nodeTextDecoder;
 });
 
-test('an engine without TextDecoder gets one that decodes UTF-16 font names', async () => {
-  Reflect.deleteProperty(globalThis, 'TextDecoder');
+test('installs a TextDecoder that decodes UTF-16 font names', async () => {
   await import('../../../src/services/native/install-text-decoder');
+  expect(TextDecoder).not.toBe(nodeTextDecoder);
   expect(new TextDecoder('utf-16be').decode(Uint8Array.of(0x03, 0xa9))).toBe('Ω');
 });
