@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { PointNameCells } from '../../components/PointNameCells';
 import { StatusIcon } from '../../components/StatusIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -27,6 +28,8 @@ const ACTIONS: Record<PlannedRow['action'], { mark: StatusMark; note: string }> 
     note: 'Left out: its values don’t fit the limits that the point keeps',
   },
 };
+
+const MIN_REF_DES_WIDTH = 36;
 
 export const CandidateRow = memo(function CandidateRow({
   planned,
@@ -55,7 +58,7 @@ export const CandidateRow = memo(function CandidateRow({
       <StatusIcon status={isSelected ? mark : 'missing'} />
       <View style={styles.texts}>
         <View style={styles.line}>
-          <PointName refDes={definition.refDes} signalName={definition.signalName} />
+          <PointNameCells point={definition} minRefDesWidth={MIN_REF_DES_WIDTH} />
           <Text
             variant="signalSmall"
             color={definition.tolType === 'none' ? 'textTertiary' : 'textSecondary'}
@@ -82,7 +85,7 @@ export function LeftOutRow({ row }: { row: RefusedRow }): ReactElement {
       <View style={styles.texts}>
         {row.refDes + row.signalName !== '' && (
           <View style={styles.line}>
-            <PointName refDes={row.refDes} signalName={row.signalName} />
+            <PointNameCells point={row} minRefDesWidth={MIN_REF_DES_WIDTH} />
           </View>
         )}
         <Text variant="detail" color="fail">
@@ -90,23 +93,6 @@ export function LeftOutRow({ row }: { row: RefusedRow }): ReactElement {
         </Text>
       </View>
     </View>
-  );
-}
-
-function PointName({
-  refDes,
-  signalName,
-}: Pick<RefusedRow, 'refDes' | 'signalName'>): ReactElement {
-  const styles = useStyles();
-  return (
-    <>
-      <Text variant="value" numberOfLines={1} style={styles.refDes}>
-        {refDes}
-      </Text>
-      <Text variant="signal" color="textSecondary" numberOfLines={1} style={styles.signal}>
-        {signalName}
-      </Text>
-    </>
   );
 }
 
@@ -124,7 +110,5 @@ const useStyles = createThemedStyles((colors) => ({
   leftOutRow: { backgroundColor: colors.failContainer },
   texts: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  refDes: { minWidth: 36, flexShrink: 1 },
-  signal: { flex: 1 },
   limits: { maxWidth: '55%', textAlign: 'right' },
 }));

@@ -36,7 +36,7 @@ export interface PointDetailsProps {
 export function PointDetails(props: PointDetailsProps): ReactElement {
   const { view, measured, compared, history, isDocked, onSelect } = props;
   const { point, reading } = measured;
-  const { session, integrity } = view.content;
+  const { session } = view.content;
   const styles = useStyles();
   const isCompact = useLayout().size === 'compact';
   const navigation = useAppNavigation();

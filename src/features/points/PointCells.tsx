@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PointNameCells } from '../../components/PointNameCells';
 import { DecimalValue } from '../../components/readings/DecimalValue';
 import { Text } from '../../components/Text';
 import { SIDE_LABELS } from '../../domain/board-format';
@@ -17,17 +18,10 @@ interface PointCellsProps {
   layout: RowLayout;
 }
 
+const MIN_REF_DES_WIDTH = 50;
+
 export function PointCells({ point, limits, layout }: PointCellsProps): ReactElement {
-  const name = (
-    <>
-      <Text variant="value" numberOfLines={1} style={styles.refDes}>
-        {point.refDes}
-      </Text>
-      <Text variant="signal" color="textSecondary" numberOfLines={1} style={styles.signal}>
-        {point.signalName}
-      </Text>
-    </>
-  );
+  const name = <PointNameCells point={point} minRefDesWidth={MIN_REF_DES_WIDTH} />;
   if (layout !== 'table') {
     return (
       <View style={layout === 'line' ? styles.cells : styles.stack}>
@@ -92,7 +86,7 @@ const styles = StyleSheet.create({
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   line: { maxWidth: '55%' },
   stacked: { alignSelf: 'stretch' },
-  refDes: { minWidth: 50, flexShrink: 1 },
+  refDes: { minWidth: MIN_REF_DES_WIDTH, flexShrink: 1 },
   signal: { flex: 1 },
   nominal: { minWidth: 64, maxWidth: 96 },
   unit: { width: 34, flexShrink: 0 },
