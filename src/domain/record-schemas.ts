@@ -27,18 +27,24 @@ function createFiniteNumberSchema(): NumberSchema<number> {
   return number().defined().min(-Number.MAX_VALUE).max(Number.MAX_VALUE);
 }
 
+export function isId(value: unknown): boolean {
+  return typeof value === 'string' && /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(value);
+}
+
+export function isIsoTime(value: unknown): boolean {
+  return typeof value === 'string' && new Date(value).toJSON() === value;
+}
+
 const OUTLINE_MESSAGE = `Enter ${MIN_OUTLINE_MM} to ${MAX_OUTLINE_MM} mm.`;
 const outlineLengthSchema = number()
   .defined()
   .min(MIN_OUTLINE_MM, OUTLINE_MESSAGE)
   .max(MAX_OUTLINE_MM, OUTLINE_MESSAGE);
-const idSchema = string()
-  .defined()
-  .matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/);
+const idSchema = string().defined().test({ name: 'id', skipAbsent: true, test: isId });
 const fractionSchema = number().defined().min(0).max(1).nullable();
 export const timeSchema = string()
   .defined()
-  .test({ name: 'iso-time', skipAbsent: true, test: (time) => new Date(time).toJSON() === time });
+  .test({ name: 'iso-time', skipAbsent: true, test: isIsoTime });
 
 export const boardSnapshotSchema: ObjectSchema<BoardSnapshot> = object({
   name: createRequiredTextSchema('a name', MAX_LENGTHS.boardName),

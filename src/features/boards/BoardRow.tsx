@@ -13,7 +13,7 @@ import type { BoardOverview } from '../../storage/board-overviews';
 import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { useCommandContext } from '../shell/app-context';
-import { useBoardPreview } from '../shell/board-preview';
+import { useBoardPreview } from '../shell/use-board-preview';
 import { useAppNavigation } from '../shell/routes';
 
 interface BoardRowProps {

@@ -17,7 +17,7 @@ import { useLayout } from '../../theme/use-layout';
 import { createThemedStyles } from '../../theme/use-theme';
 import { useOpenSession } from '../sessions/use-open-session';
 import { useCommandContext } from '../shell/app-context';
-import { useBoardPreview } from '../shell/board-preview';
+import { useBoardPreview } from '../shell/use-board-preview';
 import type { Draft } from './board-list';
 
 /** The latest draft, above the boards in a one-column layout. */

@@ -1,12 +1,10 @@
-import { useCallback } from 'react';
 import { createPointDots, createResultDots } from '../../components/board-map/map-dots';
 import type { MapDot } from '../../components/board-map/map-dots';
 import { listMeasuredPoints } from '../../domain/measured-points';
 import type { Session } from '../../domain/types';
-import { Database } from '../../storage/database';
+import type { Database } from '../../storage/database';
 import { readActivePoints } from '../../storage/queries';
 import { readSessionContent } from '../../storage/session-content';
-import { useQuery } from './use-query';
 
 export interface BoardPreview {
   dots: MapDot[];
@@ -26,15 +24,4 @@ export async function readBoardPreview(
     return { dots: createPointDots(points), session: null };
   }
   return { dots: createResultDots(listMeasuredPoints(content)), session: content.session };
-}
-
-/** Returns null until the preview has loaded. */
-export function useBoardPreview(
-  boardId: string,
-  sessionId: string | undefined,
-): BoardPreview | null {
-  const query = useQuery(
-    useCallback((database) => readBoardPreview(database, boardId, sessionId), [boardId, sessionId]),
-  );
-  return query.status === 'ready' ? query.data : null;
 }
