@@ -1,6 +1,7 @@
 import { isSealed } from '../domain/checksum';
 import type { SessionContent, SessionHeader } from '../domain/types';
 import type { Database } from './database';
+import { readBaselineHeaders } from './queries';
 import { readSessionContent } from './session-content';
 
 export type Baseline =
@@ -15,7 +16,8 @@ export type Baseline =
 
 /** Returns the session's source, or else its board's baseline. An unusable source has no fallback. */
 export async function readBaseline(database: Database, session: SessionHeader): Promise<Baseline> {
-  const baselineId = session.sourceSessionId ?? (await readBaselineId(database, session.boardId));
+  const baselineId =
+    session.sourceSessionId ?? (await readBaselineHeaders(database, session.boardId))[0]?.id;
   if (baselineId === undefined) return { kind: 'none' };
   if (baselineId === session.id) return { kind: 'self' };
   const content = await readSessionContent(database, baselineId);
@@ -23,9 +25,4 @@ export async function readBaseline(database: Database, session: SessionHeader): 
   if (content.integrity === 'verified') return { kind: 'available', content };
   const { title } = content.session;
   return { kind: isSealed(content.session) ? 'failed' : 'sourceUnsealed', title };
-}
-
-async function readBaselineId(database: Database, boardId: string): Promise<string | undefined> {
-  const ids = await database.getTable('sessions').selectMatchingIds({ boardId, isBaseline: true });
-  return ids[0];
 }
