@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLayout } from '../theme/use-layout';
 import { createThemedStyles } from '../theme/use-theme';
-import { getSegmentLabel } from './SegmentedControl';
 import type { SegmentedControlProps } from './SegmentedControl';
+import { SegmentTab } from './SegmentTab';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 export function FilterTabs<Value extends string>({
   segments,
@@ -29,14 +28,11 @@ export function FilterTabs<Value extends string>({
         {segments.map((segment) => {
           const isSelected = segment.value === value;
           return (
-            <Touchable
+            <SegmentTab
               key={segment.value}
-              role="tab"
-              label={getSegmentLabel(segment)}
-              aria-selected={isSelected}
-              onPress={() => {
-                onChange(segment.value);
-              }}
+              segment={segment}
+              isSelected={isSelected}
+              onSelect={onChange}
               style={[styles.tab, isSelected && styles.selected]}
             >
               <Text
@@ -49,7 +45,7 @@ export function FilterTabs<Value extends string>({
               <Text variant="signalSmall" color={isSelected ? 'accent' : 'textTertiary'}>
                 {segment.count}
               </Text>
-            </Touchable>
+            </SegmentTab>
           );
         })}
       </ScrollView>

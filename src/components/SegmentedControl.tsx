@@ -3,14 +3,9 @@ import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { MIN_TARGET_SIZE, useLayout } from '../theme/use-layout';
 import { createThemedStyles } from '../theme/use-theme';
+import { SegmentTab } from './SegmentTab';
+import type { Segment } from './SegmentTab';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
-
-export interface Segment<Value> {
-  value: Value;
-  label: string;
-  count?: number;
-}
 
 export interface SegmentedControlProps<Value> {
   segments: readonly Segment<Value>[];
@@ -19,10 +14,6 @@ export interface SegmentedControlProps<Value> {
   /** 'content' is for a control beside other views in a row, which Yoga would otherwise fill. */
   width?: 'fill' | 'content';
   style?: StyleProp<ViewStyle>;
-}
-
-export function getSegmentLabel({ label, count }: Segment<unknown>): string {
-  return count === undefined ? label : `${label}, ${count}`;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -39,14 +30,11 @@ export function SegmentedControl<Value extends string>({
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (
-          <Touchable
+          <SegmentTab
             key={segment.value}
-            role="tab"
-            label={getSegmentLabel(segment)}
-            aria-selected={isSelected}
-            onPress={() => {
-              onChange(segment.value);
-            }}
+            segment={segment}
+            isSelected={isSelected}
+            onSelect={onChange}
             style={[styles.target, width === 'fill' && styles.growing]}
           >
             <View
@@ -70,7 +58,7 @@ export function SegmentedControl<Value extends string>({
                 </Text>
               )}
             </View>
-          </Touchable>
+          </SegmentTab>
         );
       })}
     </View>

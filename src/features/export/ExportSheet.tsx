@@ -13,7 +13,7 @@ import {
   TableIcon,
 } from '../../components/icons';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import type { Segment } from '../../components/SegmentedControl';
+import type { Segment } from '../../components/SegmentTab';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { isSealed } from '../../domain/checksum';

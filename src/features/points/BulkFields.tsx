@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { FieldLabel } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import type { Segment } from '../../components/SegmentedControl';
+import type { Segment } from '../../components/SegmentTab';
 import { Text } from '../../components/Text';
 import { SIDE_LABELS } from '../../domain/board-format';
 import type { BulkEdit } from '../../domain/point-bulk-edit';

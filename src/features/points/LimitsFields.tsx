@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { FieldLabel } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import type { Segment } from '../../components/SegmentedControl';
+import type { Segment } from '../../components/SegmentTab';
 import { LIMIT_NUMBER_FIELDS } from '../../domain/limits';
 import type { ToleranceType } from '../../domain/types';
 import { FieldCell, FieldRow } from './FieldRow';
